@@ -1,0 +1,1 @@
+DROP TABLE appliances, rooms, invitation_redemptions, invitations, memberships, buildings;
