@@ -46,7 +46,7 @@ export default defineConfig([
     },
   },
   {
-    files: ['mobile/**/*.{ts,tsx}'],
+    files: ['mobile/{index.tsx,src/**,test/**}'],
     ignores: ['mobile/src/theme/**'],
     rules: {
       'no-restricted-syntax': [
