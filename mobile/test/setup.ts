@@ -1,5 +1,9 @@
 import { setUpTests } from 'react-native-reanimated';
 
+import { nativeNotifications } from './nativeNotifications';
+
+// jest-expo poses as Expo Go, where expo-notifications warns and withholds the push token.
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.mock(
   'react-native-safe-area-context',
@@ -13,3 +17,6 @@ jest.mock('@react-native-community/netinfo', () =>
 );
 
 setUpTests();
+nativeNotifications.install();
+
+beforeEach(() => nativeNotifications.reset());
