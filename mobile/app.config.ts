@@ -45,7 +45,11 @@ export default (): ExpoConfig => ({
     config: { usesNonExemptEncryption: false },
     // Lets a finished timer break through a Focus mode.
     entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
-    infoPlist: { CFBundleAllowMixedLocalizations: true },
+    infoPlist: {
+      CFBundleAllowMixedLocalizations: true,
+      // Plain HTTP only on the local network, where the dev server is.
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
   },
   android: {
     package: APPLICATION_ID,
@@ -58,6 +62,7 @@ export default (): ExpoConfig => ({
     permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
     // Declared by the project template or by a library, and used by no feature.
     blockedPermissions: [
+      'android.permission.ACCESS_WIFI_STATE',
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
@@ -72,7 +77,10 @@ export default (): ExpoConfig => ({
       { photosPermission: PHOTO_USAGE_TEXTS.en, cameraPermission: false, microphonePermission: false },
     ],
     ['expo-localization', { supportedLocales: Object.keys(PHOTO_USAGE_TEXTS) }],
-    ['expo-notifications', { icon: './assets/notification-icon.png', color: PRIMARY_COLOR }],
+    [
+      'expo-notifications',
+      { icon: './assets/notification-icon.png', color: PRIMARY_COLOR, defaultChannel: 'bookings' },
+    ],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-splash-screen',
