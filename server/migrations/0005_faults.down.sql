@@ -1,1 +1,2 @@
+DROP VIEW fault_report_details;
 DROP TABLE fault_reports;

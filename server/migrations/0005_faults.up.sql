@@ -19,3 +19,17 @@ CREATE INDEX fault_reports_unresolved_building_idx ON fault_reports (building_id
 CREATE INDEX fault_reports_unresolved_room_idx ON fault_reports (room_id) WHERE status <> 'resolved';
 CREATE INDEX fault_reports_appliance_id_idx ON fault_reports (appliance_id);
 CREATE INDEX fault_reports_orphaned_photo_idx ON fault_reports (id) WHERE reporter_id IS NULL AND photo_name IS NOT NULL;
+
+CREATE VIEW fault_report_details AS
+SELECT fault_reports.id, fault_reports.building_id, fault_reports.room_id, fault_reports.appliance_id,
+       fault_reports.reporter_id, fault_reports.category, fault_reports.description, fault_reports.photo_name,
+       fault_reports.status, fault_reports.created_at,
+       rooms.name AS room_name, buildings.timezone,
+       appliances.name AS appliance_name, appliances.type AS appliance_type,
+       memberships.apartment_label, coalesce(memberships.active, false) AS is_reporter_member
+FROM fault_reports
+JOIN rooms ON rooms.id = fault_reports.room_id
+JOIN buildings ON buildings.id = fault_reports.building_id
+LEFT JOIN appliances ON appliances.id = fault_reports.appliance_id
+LEFT JOIN memberships
+    ON memberships.user_id = fault_reports.reporter_id AND memberships.building_id = fault_reports.building_id;

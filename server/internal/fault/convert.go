@@ -1,0 +1,62 @@
+package fault
+
+import (
+	"fmt"
+	"time"
+
+	"github.com/google/uuid"
+
+	"oblo/api"
+	"oblo/internal/db"
+	"oblo/internal/notification"
+	"oblo/internal/page"
+)
+
+func toAPIReport(report db.FaultReportDetail) (api.FaultReport, error) {
+	location, err := time.LoadLocation(report.Timezone)
+	if err != nil {
+		return api.FaultReport{}, fmt.Errorf("load timezone %q: %w", report.Timezone, err)
+	}
+	result := api.FaultReport{
+		ID:             report.ID,
+		BuildingID:     report.BuildingID,
+		RoomID:         report.RoomID,
+		RoomName:       report.RoomName,
+		ApplianceID:    report.ApplianceID,
+		ApplianceName:  report.ApplianceName,
+		ApplianceType:  (*api.ApplianceType)(report.ApplianceType),
+		ApartmentLabel: report.ApartmentLabel,
+		Category:       api.FaultCategory(report.Category),
+		Description:    report.Description,
+		Status:         api.FaultStatus(report.Status),
+		Date:           report.CreatedAt.In(location).Format(time.DateOnly),
+		CreatedAt:      report.CreatedAt,
+	}
+	if hasPhoto(report) {
+		result.PhotoURL = new(fmt.Sprintf("/faults/%s/photo", report.ID))
+	}
+	return result, nil
+}
+
+func toAPIReportList(request page.Request[time.Time], reports []db.FaultReportDetail) (api.FaultReportList, error) {
+	reports, nextCursor := page.Trim(request, reports, func(report db.FaultReportDetail) (time.Time, uuid.UUID) {
+		return report.CreatedAt, report.ID
+	})
+	items := make([]api.FaultReport, len(reports))
+	for index, report := range reports {
+		item, err := toAPIReport(report)
+		if err != nil {
+			return api.FaultReportList{}, err
+		}
+		items[index] = item
+	}
+	return api.FaultReportList{Items: items, NextCursor: nextCursor}, nil
+}
+
+func toNotificationFault(report db.FaultReportDetail) notification.Fault {
+	fault := notification.Fault{RoomID: report.RoomID, Category: api.FaultCategory(report.Category)}
+	if report.ApplianceName != nil {
+		fault.ApplianceName = *report.ApplianceName
+	}
+	return fault
+}
