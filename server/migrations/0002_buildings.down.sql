@@ -1,1 +1,2 @@
 DROP TABLE appliances, rooms, invitation_redemptions, invitations, memberships, buildings;
+DROP COLLATION natural_order;

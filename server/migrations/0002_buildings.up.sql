@@ -1,6 +1,9 @@
+-- Sorts names as people expect: Äussere beside Albis, and apartment 2B before 10A.
+CREATE COLLATION natural_order (provider = icu, locale = 'und-u-kn-true');
+
 CREATE TABLE buildings (
     id          uuid PRIMARY KEY DEFAULT gen_random_uuid(),
-    name        text NOT NULL,
+    name        text NOT NULL COLLATE natural_order,
     manager_org text NOT NULL,
     timezone    text NOT NULL
 );
@@ -13,7 +16,7 @@ CREATE TABLE memberships (
     building_id     uuid    NOT NULL REFERENCES buildings,
     role            text    NOT NULL CHECK (role IN ('tenant', 'manager')),
     -- Empty for a manager without an apartment.
-    apartment_label text    NOT NULL,
+    apartment_label text    NOT NULL COLLATE natural_order,
     -- apartment_label normalised for case, white space and Unicode form.
     apartment_key   text    NOT NULL,
     active          boolean NOT NULL DEFAULT true,
@@ -48,7 +51,7 @@ CREATE TABLE invitation_redemptions (
 CREATE TABLE rooms (
     id            uuid PRIMARY KEY DEFAULT gen_random_uuid(),
     building_id   uuid      NOT NULL REFERENCES buildings,
-    name          text      NOT NULL,
+    name          text      NOT NULL COLLATE natural_order,
     -- Minutes after midnight, in the building's timezone.
     open_from_min integer   NOT NULL CHECK (open_from_min >= 0),
     open_to_min   integer   NOT NULL CHECK (open_to_min <= 1440),
@@ -65,7 +68,7 @@ CREATE INDEX rooms_building_id_idx ON rooms (building_id);
 CREATE TABLE appliances (
     id                uuid PRIMARY KEY DEFAULT gen_random_uuid(),
     room_id           uuid    NOT NULL REFERENCES rooms,
-    name              text    NOT NULL,
+    name              text    NOT NULL COLLATE natural_order,
     type              text    NOT NULL CHECK (type IN ('washer', 'dryer', 'other')),
     default_timer_min integer NOT NULL CHECK (default_timer_min BETWEEN 5 AND 240),
     -- 'faulty' while any fault report on the appliance is unresolved.

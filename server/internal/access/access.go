@@ -54,6 +54,16 @@ func RequireRoomManager(ctx context.Context, queries *db.Queries, userID, roomID
 	return roomAccess, err
 }
 
+// LockUser locks the user's row until the transaction of queries ends, so that the account
+// cannot be deleted meanwhile. It returns unauthorized if that has just happened.
+func LockUser(ctx context.Context, queries *db.Queries, userID uuid.UUID) error {
+	_, err := queries.LockUser(ctx, userID)
+	if db.IsNoRows(err) {
+		return apperror.Unauthorized()
+	}
+	return err
+}
+
 // MapNoRows turns the error of a :one query into not_found if it matched no row.
 // It returns nil for nil.
 func MapNoRows(err error, resourceName string) error {

@@ -28,6 +28,11 @@ func NotFound(resourceName string) *Error {
 	return New(api.ErrorCodeNotFound, resourceName+" not found")
 }
 
+// Unauthorized answers a request without a valid session.
+func Unauthorized() *Error {
+	return New(api.ErrorCodeUnauthorized, "bearer token is missing, invalid, expired or revoked")
+}
+
 // Forbidden answers a tenant on a manager operation.
 func Forbidden() *Error {
 	return New(api.ErrorCodeForbidden, "operation requires the manager role")

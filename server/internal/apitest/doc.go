@@ -1,0 +1,3 @@
+// Package apitest tests the HTTP API through the real router and PostgreSQL, on the
+// harness in package testkit.
+package apitest

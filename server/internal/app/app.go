@@ -1,0 +1,69 @@
+// Package app wires the services together. The production binary, the dev server and
+// the tests all call New, with different arguments.
+package app
+
+import (
+	"context"
+	"log/slog"
+	"net/http"
+	"sync"
+
+	"github.com/jackc/pgx/v5/pgxpool"
+
+	"oblo/internal/auth"
+	"oblo/internal/clock"
+	"oblo/internal/config"
+	"oblo/internal/httpapi"
+	"oblo/internal/mail"
+	"oblo/internal/notification"
+	"oblo/internal/realtime"
+	"oblo/internal/transaction"
+)
+
+// Dependencies are what differs between production, development and tests.
+type Dependencies struct {
+	Settings    config.Settings
+	Pool        *pgxpool.Pool
+	Clock       clock.Clock
+	Mailer      mail.Mailer
+	PushGateway notification.PushGateway
+	Logger      *slog.Logger
+}
+
+// App is one instance of the server.
+type App struct {
+	httpapi.Services
+	Handler http.Handler
+}
+
+// New creates the services and the router. It starts nothing.
+func New(dependencies Dependencies) (*App, error) {
+	settings, pool, clock, logger := dependencies.Settings, dependencies.Pool, dependencies.Clock, dependencies.Logger
+	runner := transaction.NewRunner(pool, logger)
+
+	var services httpapi.Services
+	services.Realtime = realtime.NewService(pool, logger)
+	services.Notification = notification.NewService(notification.Dependencies{
+		Pool: pool, Clock: clock, Gateway: dependencies.PushGateway, Mailer: dependencies.Mailer,
+		SupportEmail: settings.SupportEmail, Logger: logger,
+	})
+	services.Auth = auth.NewService(auth.Dependencies{
+		Pool: pool, Runner: runner, Clock: clock, Mailer: dependencies.Mailer, Secret: []byte(settings.JWTSecret),
+	})
+
+	handler, err := httpapi.NewRouter(httpapi.Dependencies{
+		Services: services, Pool: pool, Clock: clock, Logger: logger, TrustedProxies: settings.TrustedProxies,
+	})
+	if err != nil {
+		return nil, err
+	}
+	return &App{Services: services, Handler: handler}, nil
+}
+
+// Run does the background work until ctx ends.
+func (a *App) Run(ctx context.Context) {
+	var group sync.WaitGroup
+	group.Go(func() { a.Realtime.Listen(ctx) })
+	group.Go(func() { a.Notification.Dispatch(ctx) })
+	group.Wait()
+}
