@@ -7,15 +7,21 @@ import (
 	"log/slog"
 	"net/http"
 	"sync"
+	"time"
 
 	"github.com/jackc/pgx/v5/pgxpool"
 
 	"oblo/internal/auth"
+	"oblo/internal/booking"
 	"oblo/internal/clock"
 	"oblo/internal/config"
+	"oblo/internal/fault"
+	"oblo/internal/help"
 	"oblo/internal/httpapi"
+	"oblo/internal/jobs"
 	"oblo/internal/mail"
 	"oblo/internal/notification"
+	"oblo/internal/photo"
 	"oblo/internal/realtime"
 	"oblo/internal/transaction"
 )
@@ -34,6 +40,7 @@ type Dependencies struct {
 type App struct {
 	httpapi.Services
 	Handler http.Handler
+	Jobs    *jobs.Scheduler
 }
 
 // New creates the services and the router. It starts nothing.
@@ -50,6 +57,9 @@ func New(dependencies Dependencies) (*App, error) {
 	services.Auth = auth.NewService(auth.Dependencies{
 		Pool: pool, Runner: runner, Clock: clock, Mailer: dependencies.Mailer, Secret: []byte(settings.JWTSecret),
 	})
+	services.Booking = booking.NewService(pool, runner, clock, services.Notification)
+	services.Fault = fault.NewService(pool, runner, clock, services.Notification, photo.NewStore(settings.UploadDirectory))
+	services.Help = help.NewService(pool, runner, clock, services.Notification)
 
 	handler, err := httpapi.NewRouter(httpapi.Dependencies{
 		Services: services, Pool: pool, Clock: clock, Logger: logger, TrustedProxies: settings.TrustedProxies,
@@ -57,7 +67,8 @@ func New(dependencies Dependencies) (*App, error) {
 	if err != nil {
 		return nil, err
 	}
-	return &App{Services: services, Handler: handler}, nil
+	scheduler := jobs.NewScheduler(listJobs(services, pool, clock), services.Notification, logger)
+	return &App{Services: services, Handler: handler, Jobs: scheduler}, nil
 }
 
 // Run does the background work until ctx ends.
@@ -65,5 +76,18 @@ func (a *App) Run(ctx context.Context) {
 	var group sync.WaitGroup
 	group.Go(func() { a.Realtime.Listen(ctx) })
 	group.Go(func() { a.Notification.Dispatch(ctx) })
+	group.Go(func() { a.Jobs.Run(ctx) })
 	group.Wait()
+}
+
+// listJobs is in the order of a single run: a slot is released before its waiters are looked at.
+func listJobs(services httpapi.Services, pool *pgxpool.Pool, clock clock.Clock) []jobs.Job {
+	return []jobs.Job{
+		{Name: "apply booking deadlines", Interval: 10 * time.Second, Run: services.Booking.ApplyDeadlines},
+		{Name: "create fixed occurrences", Interval: 10 * time.Second, Run: services.Booking.CreateFixedOccurrences},
+		{Name: "advance wait queues", Interval: 10 * time.Second, Run: services.Booking.AdvanceWaitQueues},
+		{Name: "enqueue reminders", Interval: 5 * time.Second, Run: services.Booking.EnqueueReminders},
+		{Name: "delete orphaned photos", Interval: time.Minute, Run: services.Fault.DeleteOrphanedPhotos},
+		jobs.NewRetentionJob(pool, clock),
+	}
 }

@@ -13,7 +13,10 @@ import (
 	"oblo/api"
 	"oblo/internal/apperror"
 	"oblo/internal/auth"
+	"oblo/internal/booking"
 	"oblo/internal/clock"
+	"oblo/internal/fault"
+	"oblo/internal/help"
 	"oblo/internal/notification"
 	"oblo/internal/realtime"
 )
@@ -21,6 +24,9 @@ import (
 // Services are the services behind the handlers.
 type Services struct {
 	Auth         *auth.Service
+	Help         *help.Service
+	Fault        *fault.Service
+	Booking      *booking.Service
 	Notification *notification.Service
 	Realtime     *realtime.Service
 }
@@ -62,6 +68,7 @@ func NewRouter(dependencies Dependencies) (http.Handler, error) {
 	router.NoRoute(func(c *gin.Context) { h.abortWithError(c, apperror.NotFound("route")) })
 
 	routes := router.Group("", h.limitRequest, h.authenticate, h.validateRequest)
+	routes.GET("/ws", h.openEventSocket)
 	server := api.NewStrictHandlerWithOptions(h, []api.StrictMiddlewareFunc{copyContext}, api.StrictGinServerOptions{
 		RequestErrorHandlerFunc:  h.abortWithDecodingError,
 		HandlerErrorFunc:         h.abortWithError,

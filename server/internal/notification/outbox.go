@@ -16,6 +16,7 @@ const (
 	// leaseDuration exceeds sendTimeout, so only the rows of a crashed instance are claimed twice.
 	leaseDuration = 45 * time.Second
 	sendTimeout   = 30 * time.Second
+	claimTimeout  = 10 * time.Second
 
 	initialRetryDelay = 5 * time.Second
 	maxRetryDelay     = 10 * time.Minute
@@ -33,6 +34,9 @@ type outbox struct {
 }
 
 func (o outbox) claimRows(ctx context.Context, queueName string, rowLimit int) ([]db.ClaimNotificationsRow, error) {
+	// Cancelling a claim that PostgreSQL has already committed would delay its rows by a lease.
+	ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), claimTimeout)
+	defer cancel()
 	rows, err := o.queries.ClaimNotifications(ctx, db.ClaimNotificationsParams{
 		Queue:        queueName,
 		Now:          o.clock.Now(),
