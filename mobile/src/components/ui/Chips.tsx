@@ -1,0 +1,93 @@
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { sizes, spacing, useColors } from '../../theme';
+import { AppText } from './AppText';
+import { Touchable } from './Touchable';
+
+type ChipProps = {
+  label: string;
+  selected: boolean;
+  onPress: () => void;
+  /** `checkbox` where several chips can be selected. */
+  role?: 'radio' | 'checkbox';
+  /** Replaces `label` for screen readers. */
+  accessibilityLabel?: string;
+  disabled?: boolean;
+  style?: StyleProp<ViewStyle>;
+};
+
+export function Chip({
+  label,
+  selected,
+  onPress,
+  role = 'radio',
+  accessibilityLabel,
+  disabled,
+  style,
+}: ChipProps) {
+  const colors = useColors();
+  return (
+    <Touchable
+      role={role}
+      aria-label={accessibilityLabel ?? label}
+      aria-checked={selected}
+      disabled={disabled}
+      onPress={onPress}
+      style={[
+        styles.chip,
+        { backgroundColor: selected ? colors.primary : colors.surfaceVariant },
+        disabled && styles.disabled,
+        style,
+      ]}
+    >
+      <AppText variant="label" color={selected ? 'onPrimary' : 'onSurface'} centered>
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+export type ChipOption<Value> = { value: Value; label: string; accessibilityLabel?: string };
+
+type ChipGroupProps<Value> = {
+  /** Names the choice for screen readers. */
+  label: string;
+  options: readonly ChipOption<Value>[];
+  value: Value | null | undefined;
+  onChange: (value: Value) => void;
+  disabled?: boolean;
+  style?: StyleProp<ViewStyle>;
+};
+
+/** A single choice among chips that wrap. */
+export function ChipGroup<Value extends string | number>(props: ChipGroupProps<Value>) {
+  const { label, options, value, onChange, disabled, style } = props;
+  return (
+    <View role="radiogroup" aria-label={label} style={[styles.group, style]}>
+      {options.map((option) => (
+        <Chip
+          key={option.value}
+          label={option.label}
+          accessibilityLabel={option.accessibilityLabel}
+          selected={option.value === value}
+          disabled={disabled}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
+  chip: {
+    minHeight: sizes.touchTarget,
+    minWidth: sizes.touchTarget,
+    maxWidth: '100%',
+    borderRadius: sizes.touchTarget / 2,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xxs,
+    justifyContent: 'center',
+  },
+  disabled: { opacity: 0.5 },
+});

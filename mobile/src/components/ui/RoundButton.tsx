@@ -1,0 +1,38 @@
+import { StyleSheet } from 'react-native';
+
+import { radii, sizes, useColors } from '../../theme';
+import { Icon, type IconName } from './Icon';
+import { Touchable } from './Touchable';
+
+type RoundButtonProps = {
+  icon: IconName;
+  /** Read by screen readers. */
+  label: string;
+  onPress: () => void;
+  disabled?: boolean;
+};
+
+export function RoundButton({ icon, label, onPress, disabled = false }: RoundButtonProps) {
+  const colors = useColors();
+  return (
+    <Touchable
+      onPress={onPress}
+      disabled={disabled}
+      aria-label={label}
+      style={[styles.button, { backgroundColor: colors.surfaceVariant }, disabled && styles.disabled]}
+    >
+      <Icon name={icon} size={22} color="onSurface" />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    borderRadius: radii.round,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  disabled: { opacity: 0.4 },
+});
