@@ -1,5 +1,6 @@
 import { setUpTests } from 'react-native-reanimated';
 
+import './nativeModules';
 import { nativeNotifications } from './nativeNotifications';
 
 // jest-expo poses as Expo Go, where expo-notifications warns and withholds the push token.

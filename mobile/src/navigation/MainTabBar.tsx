@@ -1,0 +1,92 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { AppText, Icon, Touchable, type IconName } from '../components/ui';
+import { useBottomMargin } from '../hooks/useBottomInset';
+import { useTranslation } from '../locales';
+import { DISPLAY_MAX_FONT_SCALE, radii, sizes, spacing, useColors } from '../theme';
+import type { TabParamList } from './routes';
+
+type TabName = keyof TabParamList;
+
+const TAB_ICONS: Record<TabName, IconName> = {
+  Schedule: 'calendar-blank-outline',
+  Bookings: 'bookmark-outline',
+  Manage: 'office-building-outline',
+  Help: 'help-circle-outline',
+  Settings: 'cog-outline',
+};
+
+/** With less window width per tab, the German labels do not fit and only the active tab shows its own. */
+const MIN_WIDTH_PER_LABELED_TAB = 76;
+
+export function MainTabBar({ state, navigation }: BottomTabBarProps) {
+  const t = useTranslation();
+  const colors = useColors();
+  const bottom = useBottomMargin();
+  const { width, fontScale } = useWindowDimensions();
+  const widthPerTab = width / state.routes.length / Math.min(fontScale, DISPLAY_MAX_FONT_SCALE);
+  const showsAllLabels = widthPerTab >= MIN_WIDTH_PER_LABELED_TAB;
+
+  return (
+    <View
+      role="tablist"
+      style={[
+        styles.bar,
+        { bottom, backgroundColor: colors.surface, boxShadow: `0 4px 24px ${colors.shadow}` },
+      ]}
+    >
+      {state.routes.map((route, index) => {
+        const name = route.name as TabName;
+        const label = t(`common.tabs.${name}`);
+        const isActive = index === state.index;
+        const color = isActive ? 'primary' : 'onSurfaceVariant';
+        return (
+          <Touchable
+            key={route.key}
+            role="tab"
+            aria-label={label}
+            aria-selected={isActive}
+            onPress={() => navigation.navigate(name)}
+            style={[styles.tab, isActive && { backgroundColor: colors.primaryContainer }]}
+          >
+            <View style={styles.tabContent}>
+              <Icon name={TAB_ICONS[name]} color={color} />
+              {(showsAllLabels || isActive) && (
+                <AppText
+                  color={color}
+                  numberOfLines={1}
+                  maxFontSizeMultiplier={DISPLAY_MAX_FONT_SCALE}
+                  style={styles.label}
+                >
+                  {label}
+                </AppText>
+              )}
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    position: 'absolute',
+    left: spacing.md,
+    right: spacing.md,
+    height: sizes.tabBar,
+    flexDirection: 'row',
+    padding: spacing.xxs,
+    borderRadius: radii.round,
+  },
+  tab: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: sizes.touchTarget,
+    borderRadius: radii.round,
+    justifyContent: 'center',
+  },
+  tabContent: { alignItems: 'center', gap: 2, paddingHorizontal: spacing.xxs },
+  label: { fontSize: 11, lineHeight: 14, fontWeight: '600' },
+});

@@ -1,0 +1,9 @@
+import { RowsSkeleton, Screen } from '../../components/ui';
+
+export function WelcomeScreen() {
+  return (
+    <Screen>
+      <RowsSkeleton />
+    </Screen>
+  );
+}

@@ -1,0 +1,9 @@
+import { RowsSkeleton, Screen } from '../../components/ui';
+
+export function ReportProblemScreen() {
+  return (
+    <Screen>
+      <RowsSkeleton />
+    </Screen>
+  );
+}

@@ -1,0 +1,9 @@
+import { RowsSkeleton, Screen } from '../../components/ui';
+
+export function SettingsScreen() {
+  return (
+    <Screen>
+      <RowsSkeleton />
+    </Screen>
+  );
+}
