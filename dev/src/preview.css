@@ -7,17 +7,6 @@ body:not(:has(.desktop)) :focus {
   outline: none;
 }
 
-/* react-native-safe-area-context measures the padding of this element, and a desktop browser reports none. */
-body > div[style*='safe-area-inset-top'] {
-  padding: 47px 0 34px !important;
-}
-
-@media (width <= 320px) {
-  body > div[style*='safe-area-inset-top'] {
-    padding: 20px 0 0 !important;
-  }
-}
-
 .desktop {
   display: flex;
   flex: 1;

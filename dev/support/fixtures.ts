@@ -6,6 +6,7 @@ import {
   type Page,
 } from '@playwright/test';
 
+import { createTranslator, type Translate } from '../../mobile/src/locales/catalog';
 import type { Schemas } from '../src/apiClient';
 import { PREVIEW_URL, SERVER_PORT_PARAMETER, TOKEN_STORAGE_KEY } from '../src/previewSettings';
 import { START_TIME, TestClock } from './clock';
@@ -24,6 +25,7 @@ type AppOptions = Omit<BrowserContextOptions, 'storageState'> & { localStorage?:
 type Fixtures = {
   server: TestServer;
   clock: TestClock;
+  t: Translate;
   /** The default building. A test uses either this or `createScenario`. */
   scenario: Scenario;
   createScenario: (options?: ScenarioOptions) => Promise<Scenario>;
@@ -52,6 +54,8 @@ export const test = baseTest.extend<Options & Fixtures>({
     },
     { auto: true },
   ],
+
+  t: ({ language }, provide) => provide(createTranslator(language)),
 
   createUser: ({ server, language }, provide) => provide((email) => createUser(server, email, language)),
 
