@@ -11,8 +11,10 @@ import (
 
 	"github.com/jackc/pgx/v5/pgxpool"
 
+	"oblo/internal/account"
 	"oblo/internal/auth"
 	"oblo/internal/booking"
+	"oblo/internal/building"
 	"oblo/internal/clock"
 	"oblo/internal/config"
 	"oblo/internal/fault"
@@ -60,6 +62,14 @@ func New(dependencies Dependencies) (*App, error) {
 	services.Booking = booking.NewService(pool, runner, clock, services.Notification)
 	services.Fault = fault.NewService(pool, runner, clock, services.Notification, photo.NewStore(settings.UploadDirectory))
 	services.Help = help.NewService(pool, runner, clock, services.Notification)
+	services.Building = building.NewService(building.Dependencies{
+		Pool: pool, Runner: runner, Clock: clock, Bookings: services.Booking, Notifications: services.Notification,
+		AppDownloadURL: settings.AppDownloadURL,
+	})
+	services.Account = account.NewService(account.Dependencies{
+		Pool: pool, Runner: runner, Auth: services.Auth, Buildings: services.Building, Bookings: services.Booking,
+		Faults: services.Fault, Logger: logger,
+	})
 
 	handler, err := httpapi.NewRouter(httpapi.Dependencies{
 		Services: services, Pool: pool, Clock: clock, Logger: logger, TrustedProxies: settings.TrustedProxies,

@@ -11,9 +11,11 @@ import (
 	"github.com/jackc/pgx/v5/pgxpool"
 
 	"oblo/api"
+	"oblo/internal/account"
 	"oblo/internal/apperror"
 	"oblo/internal/auth"
 	"oblo/internal/booking"
+	"oblo/internal/building"
 	"oblo/internal/clock"
 	"oblo/internal/fault"
 	"oblo/internal/help"
@@ -23,10 +25,12 @@ import (
 
 // Services are the services behind the handlers.
 type Services struct {
+	Account      *account.Service
 	Auth         *auth.Service
 	Help         *help.Service
 	Fault        *fault.Service
 	Booking      *booking.Service
+	Building     *building.Service
 	Notification *notification.Service
 	Realtime     *realtime.Service
 }
