@@ -1,1 +1,50 @@
-export const problems = {};
+export const problems = {
+  where: 'Wo?',
+  room: 'Raum',
+  what: 'Was stimmt nicht?',
+  targetRequired: 'Wählen Sie ein Gerät oder den Raum.',
+  categoryRequired: 'Wählen Sie die Art des Problems.',
+  alreadyReported: 'Bereits gemeldet: %{reports}',
+  description: {
+    label: 'Beschreibung',
+    placeholder: 'Was ist Ihnen aufgefallen?',
+    required: 'Beschreiben Sie das Problem kurz.',
+  },
+  photo: {
+    label: 'Foto des Problems',
+    add: 'Foto hinzufügen',
+    added: 'Foto',
+    audience: 'Nur für Sie und die Verwaltung sichtbar',
+    replace: 'Anderes Foto wählen',
+    remove: 'Foto entfernen',
+    pickFailed: 'Dieses Foto liess sich nicht öffnen. Wählen Sie ein anderes.',
+    loadFailed: 'Das Foto wurde nicht geladen.',
+  },
+  send: 'Meldung senden',
+  sent: {
+    title: 'Meldung gesendet',
+    message: 'Ihre Verwaltung ist informiert. Oblo meldet sich, sobald das Problem behoben ist.',
+  },
+  reports: {
+    title: 'Ihre Meldungen',
+    empty: 'Gesendete Meldungen erscheinen hier mit ihrem Status.',
+  },
+  status: {
+    open: 'Offen',
+    acknowledged: 'In Arbeit',
+    resolved: 'Behoben',
+  },
+  statusDetail: {
+    open: 'Ihre Verwaltung ist informiert.',
+    acknowledged: 'Ihre Verwaltung kümmert sich darum.',
+    resolved: 'Danke für Ihre Meldung.',
+  },
+  chooseRoom: 'Welche Waschküche?',
+  inlineCategories: {
+    not_working: 'funktioniert nicht',
+    leak: 'undicht',
+    door: 'Tür',
+    dirty: 'verschmutzt',
+    other: 'anderes Problem',
+  },
+};

@@ -1,1 +1,50 @@
-export const problems = {};
+export const problems = {
+  where: 'Where?',
+  room: 'Room',
+  what: 'What is wrong?',
+  targetRequired: 'Choose an appliance or the room.',
+  categoryRequired: 'Choose what is wrong.',
+  alreadyReported: 'Already reported: %{reports}',
+  description: {
+    label: 'Description',
+    placeholder: 'What did you notice?',
+    required: 'Describe the problem in a few words.',
+  },
+  photo: {
+    label: 'Photo of the problem',
+    add: 'Add a photo',
+    added: 'Photo',
+    audience: 'Only you and your management see it',
+    replace: 'Choose another photo',
+    remove: 'Remove photo',
+    pickFailed: 'This photo could not be opened. Choose another one.',
+    loadFailed: 'The photo did not load.',
+  },
+  send: 'Send report',
+  sent: {
+    title: 'Report sent',
+    message: 'Your management has been told. You will hear from Oblo once it is resolved.',
+  },
+  reports: {
+    title: 'Your reports',
+    empty: 'Reports that you send appear here with their status.',
+  },
+  status: {
+    open: 'Open',
+    acknowledged: 'In progress',
+    resolved: 'Resolved',
+  },
+  statusDetail: {
+    open: 'Your management has been told.',
+    acknowledged: 'Your management is taking care of it.',
+    resolved: 'Thank you for reporting it.',
+  },
+  chooseRoom: 'Which laundry room?',
+  inlineCategories: {
+    not_working: 'not working',
+    leak: 'leak',
+    door: 'door',
+    dirty: 'dirty',
+    other: 'other problem',
+  },
+};

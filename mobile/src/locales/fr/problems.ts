@@ -1,1 +1,50 @@
-export const problems = {};
+export const problems = {
+  where: 'Où ?',
+  room: 'Local',
+  what: 'Quel est le problème ?',
+  targetRequired: 'Choisissez un appareil ou le local.',
+  categoryRequired: 'Choisissez le type de problème.',
+  alreadyReported: 'Déjà signalé : %{reports}',
+  description: {
+    label: 'Description',
+    placeholder: 'Qu’avez-vous constaté ?',
+    required: 'Décrivez le problème en quelques mots.',
+  },
+  photo: {
+    label: 'Photo du problème',
+    add: 'Ajouter une photo',
+    added: 'Photo',
+    audience: 'Visible par vous et la gérance seulement',
+    replace: 'Choisir une autre photo',
+    remove: 'Retirer la photo',
+    pickFailed: 'Impossible d’ouvrir cette photo. Choisissez-en une autre.',
+    loadFailed: 'La photo ne s’est pas chargée.',
+  },
+  send: 'Envoyer le signalement',
+  sent: {
+    title: 'Signalement envoyé',
+    message: 'Votre gérance est informée. Oblo vous préviendra dès que le problème sera résolu.',
+  },
+  reports: {
+    title: 'Vos signalements',
+    empty: 'Vos signalements apparaîtront ici avec leur état.',
+  },
+  status: {
+    open: 'Ouvert',
+    acknowledged: 'En cours',
+    resolved: 'Résolu',
+  },
+  statusDetail: {
+    open: 'Votre gérance est informée.',
+    acknowledged: 'Votre gérance s’en occupe.',
+    resolved: 'Merci de l’avoir signalé.',
+  },
+  chooseRoom: 'Quelle buanderie ?',
+  inlineCategories: {
+    not_working: 'ne fonctionne pas',
+    leak: 'fuite',
+    door: 'porte',
+    dirty: 'saleté',
+    other: 'autre problème',
+  },
+};

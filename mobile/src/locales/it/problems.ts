@@ -1,1 +1,50 @@
-export const problems = {};
+export const problems = {
+  where: 'Dove?',
+  room: 'Locale',
+  what: 'Qual è il problema?',
+  targetRequired: 'Scelga un apparecchio o il locale.',
+  categoryRequired: 'Scelga il tipo di problema.',
+  alreadyReported: 'Già segnalato: %{reports}',
+  description: {
+    label: 'Descrizione',
+    placeholder: 'Che cosa ha notato?',
+    required: 'Descriva il problema in poche parole.',
+  },
+  photo: {
+    label: 'Foto del problema',
+    add: 'Aggiungi una foto',
+    added: 'Foto',
+    audience: 'Visibile solo a Lei e all’amministrazione',
+    replace: 'Scegli un’altra foto',
+    remove: 'Rimuovi la foto',
+    pickFailed: 'Impossibile aprire questa foto. Ne scelga un’altra.',
+    loadFailed: 'La foto non è stata caricata.',
+  },
+  send: 'Invia la segnalazione',
+  sent: {
+    title: 'Segnalazione inviata',
+    message: 'La Sua amministrazione è stata informata. Oblo La avviserà appena il problema sarà risolto.',
+  },
+  reports: {
+    title: 'Le Sue segnalazioni',
+    empty: 'Le segnalazioni inviate appariranno qui con il loro stato.',
+  },
+  status: {
+    open: 'Aperto',
+    acknowledged: 'In corso',
+    resolved: 'Risolto',
+  },
+  statusDetail: {
+    open: 'La Sua amministrazione è stata informata.',
+    acknowledged: 'La Sua amministrazione se ne sta occupando.',
+    resolved: 'Grazie della segnalazione.',
+  },
+  chooseRoom: 'Quale lavanderia?',
+  inlineCategories: {
+    not_working: 'non funziona',
+    leak: 'perdita',
+    door: 'sportello',
+    dirty: 'sporco',
+    other: 'altro problema',
+  },
+};

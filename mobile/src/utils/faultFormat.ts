@@ -1,0 +1,12 @@
+import type { Schema } from '../api/types';
+import { translate } from '../locales';
+
+/** Names what a report is about, such as 'Dryer, door'. */
+export function formatFaultTitle({ applianceName, category }: Schema['FaultReport']): string {
+  return `${applianceName ?? translate('problems.room')}, ${formatFaultCategory(category)}`;
+}
+
+/** Names a category for use inside a sentence. */
+export function formatFaultCategory(category: Schema['FaultCategory']): string {
+  return translate(`problems.inlineCategories.${category}`);
+}
