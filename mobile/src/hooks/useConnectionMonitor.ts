@@ -27,11 +27,14 @@ export function useConnectionMonitor(): void {
     return () => clearInterval(interval);
   }, [isOnline, isForeground]);
 
-  useEffect(
-    () =>
-      useNetworkStore.subscribe((state, previousState) => {
-        if (state.isOnline && !previousState.isOnline) void queryClient.invalidateQueries();
-      }),
-    [queryClient],
-  );
+  useEffect(() => {
+    let refetchedAt = -Infinity;
+    return useNetworkStore.subscribe((state, previousState) => {
+      const isBackOnline = state.isOnline && !previousState.isOnline;
+      // One request that keeps failing beside others that succeed would otherwise refetch in a tight loop.
+      if (!isBackOnline || performance.now() - refetchedAt < PROBE_INTERVAL_MS) return;
+      refetchedAt = performance.now();
+      void queryClient.invalidateQueries();
+    });
+  }, [queryClient]);
 }
