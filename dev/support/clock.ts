@@ -8,9 +8,9 @@ export const TIMEZONE = 'Europe/Zurich';
 /** A Monday, 41 minutes into a slot of the default room. */
 export const START_TIME = '2027-01-11 09:41';
 
-/** Converts `2027-01-11 09:41` from the building's timezone to RFC 3339. A time with an offset keeps it. */
+/** Converts `2027-01-11 09:41` from the building's timezone to RFC 3339. An instant from the API stays as it is. */
 export function toInstant(time: string): string {
-  return fromZonedTime(time, TIMEZONE).toISOString();
+  return time.endsWith('Z') ? time : fromZonedTime(time, TIMEZONE).toISOString();
 }
 
 /** Keeps the clocks of the server and of every open app together. They run on after each change. */
