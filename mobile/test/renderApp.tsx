@@ -11,6 +11,9 @@ import { setOnline } from '../src/context/networkStore';
 import { useServerClockStore } from '../src/context/serverClock';
 import { phoneAdapters } from '../src/device/phoneAdapters';
 import { navigationRef } from '../src/navigation/stack';
+import { useAlarmStore } from '../src/timers/alarmStore';
+import { useExplanationStore, usePermissionStore } from '../src/timers/permissionStore';
+import { useTimerStore } from '../src/timers/timerStore';
 import { fakeServer, type Routes } from './fakeServer';
 import { FakeSocket } from './fakeSocket';
 import { CURRENT_TIME } from './fixtures';
@@ -21,9 +24,14 @@ export const API_URL = 'https://oblo.test';
 /** Longer than the interval at which the query cache is saved. */
 const CACHE_SAVE_DELAY_MS = 2500;
 
-const PERSISTED_STORES = [useAccountStore, useLanguageStore, useServerClockStore] as unknown as ReturnType<
-  typeof createPersistedStore<object>
->[];
+const PERSISTED_STORES = [
+  useAccountStore,
+  useLanguageStore,
+  useServerClockStore,
+  useTimerStore,
+  useAlarmStore,
+  useExplanationStore,
+] as unknown as ReturnType<typeof createPersistedStore<object>>[];
 
 export const user = userEvent.setup({ advanceTimers: (delayMs) => jest.advanceTimersByTime(delayMs) });
 
@@ -41,6 +49,7 @@ export async function navigateTo(...parameters: [name: string, params?: object])
 async function resetMemory() {
   const storedEntries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
   useAuthStore.setState(useAuthStore.getInitialState());
+  usePermissionStore.setState(usePermissionStore.getInitialState());
   for (const store of PERSISTED_STORES) store.setState(store.getInitialState());
   setOnline(true);
   hideToast();

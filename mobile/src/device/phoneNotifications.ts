@@ -161,8 +161,8 @@ export const phoneNotifications: NotificationAdapter = {
 
   async getDevicePushToken() {
     try {
-      const { type, data } = await Notifications.getDevicePushTokenAsync();
-      return type === 'ios' || type === 'android' ? { token: String(data), platform: type } : null;
+      const token = await Notifications.getDevicePushTokenAsync();
+      return { token: String(token.data), platform: token.type === 'ios' ? 'ios' : 'android' };
     } catch {
       // The call rejects in a build without Firebase or an APNs entitlement.
       return null;

@@ -11,6 +11,7 @@ import { useConnectionMonitor } from '../../hooks/useConnectionMonitor';
 import { RootNavigator } from '../../navigation/RootNavigator';
 import { navigationRef } from '../../navigation/stack';
 import { useAppTheme } from '../../theme';
+import { NotificationCoordinator } from '../session/NotificationCoordinator';
 import { useHasOpenSheet } from '../ui/sheetStack';
 import { ToastHost } from '../ui/Toast';
 import { ErrorBoundary } from './ErrorBoundary';
@@ -39,6 +40,7 @@ export function AppShell() {
             <RootNavigator />
           </View>
           {isSignedIn && <SignedInServices />}
+          {isSignedIn && <NotificationCoordinator />}
         </Portal.Host>
         <ToastHost />
       </NavigationContainer>

@@ -1,9 +1,41 @@
-import { RowsSkeleton, Screen } from '../../components/ui';
+import { StyleSheet, View } from 'react-native';
 
-export function BookingScreen() {
+import { useSessionDialSize } from '../../components/session/SessionDial';
+import { SessionView } from '../../components/session/SessionView';
+import { TimerList } from '../../components/session/TimerList';
+import { CountdownDial, QueryFallback, RowsSkeleton, Screen, StackHeader } from '../../components/ui';
+import { useBooking } from '../../hooks/useBookings';
+import { useTranslation } from '../../locales';
+import type { RootScreenProps } from '../../navigation/routes';
+import { spacing } from '../../theme';
+import { useTimerStore } from '../../timers/timerStore';
+
+function SessionSkeleton() {
   return (
-    <Screen>
-      <RowsSkeleton />
+    <>
+      <View style={styles.dial}>
+        <CountdownDial size={useSessionDialSize()} level={0} />
+      </View>
+      <RowsSkeleton rowCount={3} />
+    </>
+  );
+}
+
+export function BookingScreen({ route }: RootScreenProps<'Booking'>) {
+  const t = useTranslation();
+  const { bookingId } = route.params;
+  const query = useBooking(bookingId);
+  const timers = useTimerStore((state) => state.timers);
+
+  if (query.data) return <SessionView key={bookingId} booking={query.data} onRefresh={query.refetch} />;
+
+  const bookingTimers = timers.filter((timer) => timer.bookingId === bookingId);
+  return (
+    <Screen header={<StackHeader title={t('session.title')} />}>
+      {bookingTimers.length > 0 && <TimerList timers={bookingTimers} />}
+      <QueryFallback query={query} skeleton={<SessionSkeleton />} />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ dial: { alignItems: 'center', marginBottom: spacing.md } });

@@ -1,0 +1,13 @@
+import { useFinishAnnouncements } from '../../hooks/useFinishAnnouncements';
+import { useNotificationResponses } from '../../hooks/useNotificationResponses';
+import { useNotificationSync } from '../../hooks/useNotificationSync';
+import { PermissionExplanationSheet } from './PermissionExplanationSheet';
+
+/** Connects timers, alarms and bookings to the phone's notifications. Mounted once while signed in. */
+export function NotificationCoordinator() {
+  // First, so that a launch by "+10 min" snoozes the timer before its finish is announced.
+  useNotificationResponses();
+  useFinishAnnouncements();
+  useNotificationSync();
+  return <PermissionExplanationSheet />;
+}

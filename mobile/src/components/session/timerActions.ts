@@ -1,0 +1,20 @@
+import * as Haptics from 'expo-haptics';
+
+import { explainPermissionOnce } from '../../timers/permissionStore';
+import type { TimerSubject } from '../../timers/timer';
+import { snoozeTimer, startTimer } from '../../timers/timerStore';
+
+function confirmStart(): void {
+  void Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Medium);
+  explainPermissionOnce();
+}
+
+export function startTimerWithFeedback(subject: TimerSubject, durationMin: number): void {
+  startTimer(subject, durationMin);
+  confirmStart();
+}
+
+export function snoozeTimerWithFeedback(applianceId: string): void {
+  snoozeTimer(applianceId);
+  confirmStart();
+}

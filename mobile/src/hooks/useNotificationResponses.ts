@@ -1,0 +1,28 @@
+import { CommonActions } from '@react-navigation/native';
+import { useEffect } from 'react';
+
+import { useAdapters } from '../context/AdaptersContext';
+import type { NotificationResponse } from '../device/notificationAdapter';
+import { navigationRef } from '../navigation/stack';
+import { getTimerNotificationId } from '../timers/notificationPlan';
+import { snoozeTimer, useTimerStore } from '../timers/timerStore';
+import { useMemberships } from './useMe';
+
+function handleResponse({ notificationId, action, target }: NotificationResponse): void {
+  // A snoozed run has a new id, so a response that Android delivers again finds no timer.
+  const timer = useTimerStore.getState().timers.find((run) => getTimerNotificationId(run) === notificationId);
+  if (action === 'snooze' && timer) snoozeTimer(timer.applianceId);
+
+  // The tabs are the bottom of the stack; any other target opens above what the user was doing.
+  navigationRef.dispatch(CommonActions.navigate(target.name, target.params, { pop: target.name === 'Tabs' }));
+}
+
+/** Handles taps on notifications, the one that launched the app included, once their routes exist. */
+export function useNotificationResponses(): void {
+  const { notifications } = useAdapters();
+  const hasMemberRoutes = useMemberships().length > 0;
+  useEffect(
+    () => (hasMemberRoutes ? notifications.subscribeToResponses(handleResponse) : undefined),
+    [hasMemberRoutes, notifications],
+  );
+}
