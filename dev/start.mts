@@ -5,6 +5,11 @@ import { PREVIEW_PORT, PREVIEW_URL, TEST_LOGINS } from './src/previewSettings';
 
 const METRO_PORT = 8081;
 
+// Expo's dev server calls Promise.withResolvers on every reload, and Node 20 lacks it.
+const metroEnvironment = {
+  NODE_OPTIONS: `${process.env.NODE_OPTIONS ?? ''} --require promise.withresolvers/auto`,
+};
+
 console.log(`
   Preview      ${PREVIEW_URL}
   API          http://localhost:${process.env.PORT}
@@ -20,12 +25,18 @@ const { result } = concurrently(
       name: 'preview',
       command: `expo start --localhost --port ${PREVIEW_PORT}`,
       cwd: 'dev',
-      env: { EXPO_PUBLIC_SERVER_PORT: process.env.PORT },
+      env: { ...metroEnvironment, EXPO_PUBLIC_SERVER_PORT: process.env.PORT },
     },
     // `raw` hands Metro the terminal, which its QR code and key commands need.
-    { name: 'metro', command: `expo start --port ${METRO_PORT}`, cwd: 'mobile', raw: true },
+    {
+      name: 'metro',
+      command: `expo start --port ${METRO_PORT}`,
+      cwd: 'mobile',
+      env: metroEnvironment,
+      raw: true,
+    },
   ],
-  { killOthersOn: ['success', 'failure'] },
+  { killOthersOn: ['success', 'failure'], successCondition: 'first' },
 );
 
 result.catch(() => {
