@@ -94,7 +94,7 @@ func TestSaveAcceptsWebP(t *testing.T) {
 }
 
 func TestSaveMakesTransparentPixelsWhite(t *testing.T) {
-	_, stored := saveAndRead(t, phototest.EncodePNG(t, image.NewNRGBA(image.Rect(0, 0, 8, 8))))
+	_, stored := saveAndRead(t, phototest.NewTransparentPNG(t, 8, 8))
 
 	require.True(t, isWhite(stored, image.Pt(4, 4)))
 }

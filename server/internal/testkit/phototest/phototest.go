@@ -3,6 +3,7 @@ package phototest
 
 import (
 	"bytes"
+	"compress/zlib"
 	"encoding/binary"
 	"hash/crc32"
 	"image"
@@ -46,10 +47,24 @@ func EncodePNG(t testing.TB, content image.Image) []byte {
 	return file.Bytes()
 }
 
-// NewPNGHeader returns the start of an 8-bit grayscale PNG file of the given size, without pixel data.
+// NewPNGHeader returns the start of a 1-bit grayscale PNG file of the given size, without pixel data.
 func NewPNGHeader(width, height uint32) []byte {
 	size := binary.BigEndian.AppendUint32(binary.BigEndian.AppendUint32(nil, width), height)
-	return slices.Concat([]byte("\x89PNG\r\n\x1a\n"), newPNGChunk("IHDR", append(size, 8, 0, 0, 0, 0)))
+	return slices.Concat([]byte("\x89PNG\r\n\x1a\n"), newPNGChunk("IHDR", append(size, 1, 0, 0, 0, 0)))
+}
+
+// NewTransparentPNG returns a tiny PNG file that decodes to 4 bytes per pixel.
+func NewTransparentPNG(t testing.TB, width, height uint32) []byte {
+	t.Helper()
+	var pixelData bytes.Buffer
+	compressor := zlib.NewWriter(&pixelData)
+	rowByteCount := 1 + (width+7)/8 // the filter type, then one bit per pixel
+	_, err := compressor.Write(make([]byte, rowByteCount*height))
+	require.NoError(t, err)
+	require.NoError(t, compressor.Close())
+	return slices.Concat(
+		NewPNGHeader(width, height), newPNGChunk("tRNS", []byte{0, 0}), newPNGChunk("IDAT", pixelData.Bytes()), newPNGChunk("IEND", nil),
+	)
 }
 
 // WithJPEGOrientation inserts an EXIF segment into a JPEG file.

@@ -1,0 +1,169 @@
+package apitest
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"net/http"
+	"testing"
+	"time"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"oblo/api"
+	"oblo/internal/realtime"
+	"oblo/internal/testkit"
+	"oblo/internal/transaction"
+)
+
+// readPendingEvents returns the types of all events that were published to the user's socket so far.
+// Events arrive in order, so a marker published now ends them.
+func (f *laundryFixture) readPendingEvents(socket *testkit.Socket, user *testkit.User) []api.RealtimeEventType {
+	f.t.Helper()
+	marker := realtime.Message{Topic: user.ID, Event: &api.RealtimeEvent{Type: "marker"}}
+	require.NoError(f.t, realtime.Publish(f.t.Context(), f.Queries, marker))
+	var eventTypes []api.RealtimeEventType
+	for event := socket.ReadEvent(); event.Type != marker.Event.Type; event = socket.ReadEvent() {
+		eventTypes = append(eventTypes, event.Type)
+	}
+	return eventTypes
+}
+
+func TestSocketOfANeighbourLearnsTheRoomAndWeekOfATakenSlot(t *testing.T) {
+	t.Parallel()
+	f := newLaundryFixture(t)
+	socket := testkit.OpenSocket(t, f.StartRealtime(), f.neighbour.Token)
+
+	f.bookSlot(f.tenant)
+
+	require.Equal(t, api.RealtimeEvent{
+		Type: api.RealtimeEventTypeSlotTaken, BuildingID: &f.building.ID, RoomID: &f.room.ID, Week: new("2027-W05"),
+	}, socket.ReadEvent())
+}
+
+func TestSocketEventsReachOnlyThoseEntitled(t *testing.T) {
+	t.Parallel()
+	f := newLaundryFixture(t)
+	baseURL := f.StartRealtime()
+	stranger, formerMember := f.CreateBuilding().Manager, f.building.AddTenant("4C")
+	formerMember.Post(fmt.Sprintf("/buildings/%s/leave", f.building.ID), nil).RequireStatus(http.StatusNoContent)
+	expectedByUser := map[*testkit.User][]api.RealtimeEventType{
+		f.tenant:     {api.RealtimeEventTypeSlotTaken, api.RealtimeEventTypeBookingChanged},
+		f.neighbour:  {api.RealtimeEventTypeSlotTaken},
+		stranger:     nil,
+		formerMember: nil,
+	}
+	sockets := map[*testkit.User]*testkit.Socket{}
+	for user := range expectedByUser {
+		sockets[user] = testkit.OpenSocket(t, baseURL, user.Token)
+	}
+
+	f.bookSlot(f.tenant)
+
+	for user, expected := range expectedByUser {
+		assert.ElementsMatch(t, expected, f.readPendingEvents(sockets[user], user))
+	}
+}
+
+func TestSocketAnnouncesAFaultAndItsResolution(t *testing.T) {
+	t.Parallel()
+	f := newLaundryFixture(t)
+	socket := testkit.OpenSocket(t, f.StartRealtime(), f.neighbour.Token)
+
+	f.setFaultStatus(f.reportWasher(f.tenant, nil), api.FaultStatusResolved).RequireStatus(http.StatusOK)
+
+	require.Equal(t,
+		[]api.RealtimeEventType{api.RealtimeEventTypeScheduleChanged, api.RealtimeEventTypeScheduleChanged},
+		f.readPendingEvents(socket, f.neighbour))
+}
+
+func TestSocketGetsNoEventFromARolledBackTransaction(t *testing.T) {
+	t.Parallel()
+	f := newLaundryFixture(t)
+	socket := testkit.OpenSocket(t, f.StartRealtime(), f.tenant.Token)
+
+	require.Error(t, f.runTransaction(func(_ context.Context, tx *transaction.Tx) error {
+		tx.Publish(realtime.NewScheduleChanged(f.building.ID, f.room.ID))
+		return errors.New("operation failed")
+	}))
+
+	require.Empty(t, f.readPendingEvents(socket, f.tenant))
+}
+
+func TestSocketOnAnotherInstanceClosesAtSignOut(t *testing.T) {
+	t.Parallel()
+	f := newLaundryFixture(t)
+	socket := testkit.OpenSocket(t, f.NewInstance().StartRealtime(), f.tenant.Token)
+
+	f.tenant.Post("/auth/sign-out", nil).RequireStatus(http.StatusNoContent)
+
+	socket.RequireClosed()
+}
+
+func TestSocketOfAnotherSessionStaysOpenAtSignOut(t *testing.T) {
+	t.Parallel()
+	f := newLaundryFixture(t)
+	session, err := f.App.Auth.OpenSession(t.Context(), f.Queries, f.tenant.ID)
+	require.NoError(t, err)
+	socket := testkit.OpenSocket(t, f.StartRealtime(), session.Token)
+
+	f.tenant.Post("/auth/sign-out", nil).RequireStatus(http.StatusNoContent)
+
+	require.Empty(t, f.readPendingEvents(socket, f.tenant))
+}
+
+func TestSocketClosesAtAccountDeletion(t *testing.T) {
+	t.Parallel()
+	f := newLaundryFixture(t)
+	socket := testkit.OpenSocket(t, f.StartRealtime(), f.tenant.Token)
+
+	f.tenant.Delete("/me").RequireStatus(http.StatusNoContent)
+
+	socket.RequireClosed()
+}
+
+func TestSocketClosesWhenTheMemberIsRemoved(t *testing.T) {
+	t.Parallel()
+	f := newLaundryFixture(t)
+	socket := testkit.OpenSocket(t, f.StartRealtime(), f.tenant.Token)
+
+	f.manager.Delete("/memberships/" + f.tenant.MembershipID.String()).RequireStatus(http.StatusNoContent)
+
+	socket.RequireClosed()
+}
+
+func TestSocketClosesWhenItsUserJoinsABuilding(t *testing.T) {
+	t.Parallel()
+	f := newLaundryFixture(t)
+	newcomer := f.CreateUser()
+	socket := testkit.OpenSocket(t, f.StartRealtime(), newcomer.Token)
+	input := api.InvitationInput{Role: api.RoleTenant, MaxUses: 1, ExpiresAt: f.Clock.Now().Add(time.Hour)}
+	invitation := testkit.Decode[api.Invitation](f.manager.Post(fmt.Sprintf("/buildings/%s/invitations", f.building.ID), input), http.StatusCreated)
+
+	newcomer.Post("/invitations/redeem", api.RedemptionInput{Code: invitation.Code, ApartmentLabel: new("5D")}).RequireStatus(http.StatusOK)
+
+	socket.RequireClosed()
+}
+
+func TestSocketIgnoresATokenInTheURL(t *testing.T) {
+	t.Parallel()
+	f := newLaundryFixture(t)
+
+	f.Anonymous.Get("/ws?token="+f.tenant.Token).RequireError(http.StatusUnauthorized, api.ErrorCodeUnauthorized)
+}
+
+func TestSocketIsRefusedWhileListenIsDown(t *testing.T) {
+	t.Parallel()
+	f := newLaundryFixture(t)
+
+	f.tenant.Get("/ws").RequireError(http.StatusServiceUnavailable, api.ErrorCodeServiceUnavailable)
+}
+
+func TestSocketRouteRefusesAPlainRequest(t *testing.T) {
+	t.Parallel()
+	f := newLaundryFixture(t)
+	testkit.OpenSocket(t, f.StartRealtime(), f.tenant.Token)
+
+	f.tenant.Get("/ws").RequireError(http.StatusBadRequest, api.ErrorCodeInvalidRequest)
+}

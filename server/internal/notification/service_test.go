@@ -1,0 +1,33 @@
+package notification_test
+
+import (
+	"log/slog"
+	"testing"
+	"time"
+
+	"github.com/stretchr/testify/require"
+
+	"oblo/internal/notification"
+	"oblo/internal/testkit"
+	"oblo/internal/transaction"
+)
+
+func TestEnqueueWakesTheDispatcherAfterTheCommitAndNotBefore(t *testing.T) {
+	server := testkit.NewServer(t)
+	service, user := server.App.Notification, server.CreateUser()
+
+	err := transaction.NewRunner(server.Pool, slog.New(slog.DiscardHandler)).Run(t.Context(), func(tx *transaction.Tx) error {
+		require.NoError(t, service.Enqueue(t.Context(), tx, user.ID, notification.NewFaultReported(notification.Fault{})))
+		require.False(t, service.HasPendingWake())
+		return nil
+	})
+
+	require.NoError(t, err)
+	require.True(t, service.HasPendingWake())
+}
+
+func TestRetryDelayStaysAtTenMinutesHoweverOftenASendFails(t *testing.T) {
+	for _, failureCount := range []int{7, 64, 1000} {
+		require.Equal(t, 10*time.Minute, notification.GetRetryDelay(failureCount))
+	}
+}
