@@ -8,6 +8,7 @@ import {
   StyleSheet,
   View,
   type FlatListProps,
+  type ScrollViewProps,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
@@ -82,12 +83,22 @@ function useScrollProps({ onRefresh, contentStyle }: ScrollOptions, hasFooter: b
   };
 }
 
+type ScreenProps = FrameProps & ScrollOptions & Pick<ScrollViewProps, 'stickyHeaderIndices'>;
+
 /** A scrolling screen inside the gutter, clear of the safe areas, the tab bar and the keyboard. */
-export function Screen({ onRefresh, contentStyle, children, ...frameProps }: FrameProps & ScrollOptions) {
+export function Screen({
+  onRefresh,
+  contentStyle,
+  stickyHeaderIndices,
+  children,
+  ...frameProps
+}: ScreenProps) {
   const scrollProps = useScrollProps({ onRefresh, contentStyle }, Boolean(frameProps.footer));
   return (
     <Frame {...frameProps}>
-      <ScrollView {...scrollProps}>{children}</ScrollView>
+      <ScrollView {...scrollProps} stickyHeaderIndices={stickyHeaderIndices}>
+        {children}
+      </ScrollView>
     </Frame>
   );
 }
