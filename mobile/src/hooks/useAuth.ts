@@ -1,5 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 
+import { deleteMe, revokeToken } from '../api/account';
+import { hasErrorCode } from '../api/apiError';
 import type { Schema } from '../api/types';
 import { useAccountStore } from '../context/accountStore';
 import { useAdapters } from '../context/AdaptersContext';
@@ -27,12 +29,26 @@ export function useAuth() {
     useAuthStore.setState({ token, isExpired: false });
   }
 
-  /** Removes everything of the account from the phone, once the server has revoked the token. */
   async function endAuthSession(): Promise<void> {
     useAuthStore.setState({ token: null, isExpired: false });
-    await tokenStore.clear();
-    await clearAccountData();
+    await Promise.all([tokenStore.clear(), clearAccountData()]);
   }
 
-  return { startAuthSession, endAuthSession };
+  /** Revokes the token, then removes everything of the account from the phone. */
+  async function signOut(): Promise<void> {
+    try {
+      await revokeToken();
+    } catch (error) {
+      // A token that the server refuses needs no revoking.
+      if (!hasErrorCode(error, 'unauthorized')) throw error;
+    }
+    await endAuthSession();
+  }
+
+  async function deleteAccount(): Promise<void> {
+    await deleteMe();
+    await endAuthSession();
+  }
+
+  return { startAuthSession, signOut, deleteAccount };
 }

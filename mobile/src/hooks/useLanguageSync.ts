@@ -9,15 +9,17 @@ export function useLanguageSync(): void {
   const { language, isUnsaved } = useLanguageStore();
   const accountLanguage = useMe().data?.language;
   const isOnline = useIsOnline();
-  const update = useUpdateMe();
-  const saveLanguage = useEffectEvent(() => update.submit({ language }));
+  const { submit, isPending } = useUpdateMe();
+  const saveLanguage = useEffectEvent(() => submit({ language }));
+  const needsSave = isUnsaved && accountLanguage !== undefined && accountLanguage !== language;
 
   useEffect(() => {
-    if (accountLanguage === undefined) return;
-    if (!isUnsaved || accountLanguage === language) {
-      useLanguageStore.setState({ language: accountLanguage, isUnsaved: false });
-    } else if (isOnline) {
-      saveLanguage();
-    }
-  }, [accountLanguage, language, isUnsaved, isOnline]);
+    if (needsSave && isOnline) saveLanguage();
+  }, [needsSave, isOnline, language, accountLanguage]);
+
+  useEffect(() => {
+    // While a save is pending, `accountLanguage` is about to change and must not override a newer choice.
+    if (accountLanguage === undefined || needsSave || isPending) return;
+    useLanguageStore.setState({ language: accountLanguage, isUnsaved: false });
+  }, [accountLanguage, needsSave, isPending, isUnsaved]);
 }

@@ -1,1 +1,129 @@
-export const settings = {};
+export const settings = {
+  name: 'Name',
+  language: 'Sprache',
+  languageDescription: 'Für die App, Mitteilungen und E-Mails.',
+  reminders: {
+    heading: 'Erinnerungen und Wecker',
+    title: 'Erinnerungen',
+    delivery: 'Per E-Mail und in der App, solange sie offen ist. Hinweise auf freie Waschzeiten ebenso.',
+    lead: 'Erinnern',
+    leadDescription: 'Wie lange vor jeder Waschzeit?',
+  },
+  defaultAlarm: {
+    title: 'Standardwecker',
+    hint: 'Klingelt auf diesem Telefon',
+  },
+  permission: {
+    title: 'Mitteilungen',
+    granted: {
+      value: 'Erlaubt',
+      hint: 'Timer klingeln auch bei geschlossener App',
+    },
+    requestable: {
+      value: 'Aus',
+      hint: 'Zum Erlauben tippen, damit Timer klingeln',
+    },
+    denied: {
+      value: 'Blockiert',
+      hint: 'Timer klingeln nicht. Tippen öffnet die Systemeinstellungen',
+    },
+    channel_blocked: {
+      value: 'Teils aus',
+      hint: 'Timer oder Wecker sind stumm. Tippen öffnet die Systemeinstellungen',
+    },
+    inexact: {
+      value: 'Verzögert',
+      hint: 'Tippen und Wecker erlauben, damit Timer pünktlich klingeln',
+    },
+  },
+  buildings: {
+    heading: 'Ihre Liegenschaften',
+    join: 'Weiterer Liegenschaft beitreten',
+    apartmentHint: 'Die Verwaltung kann sie korrigieren',
+    role: 'Rolle',
+  },
+  leave: {
+    action: 'Liegenschaft verlassen',
+    title: 'Liegenschaft verlassen?',
+    message:
+      'Ihre kommenden Reservationen in %{building} werden storniert, fixe Waschzeiten und Hinweise enden. Für die Rückkehr brauchen Sie einen Einladungscode.',
+    done: 'Sie haben %{building} verlassen.',
+  },
+  accountHeading: 'Datenschutz und Konto',
+  signOut: {
+    action: 'Abmelden',
+    title: 'Abmelden?',
+    message: 'Timer und Wecker auf diesem Telefon werden gelöscht. Ihre Reservationen bleiben bestehen.',
+  },
+  deleteAccount: {
+    action: 'Konto löschen',
+    title: 'Konto löschen?',
+    message:
+      'Sie verlassen alle Liegenschaften, kommende Reservationen werden storniert. Name, E-Mail-Adresse, Fotos und Support-Nachrichten werden gelöscht. Frühere Reservationen, Rückmeldungen und Meldungen bleiben ohne Bezug zu Ihnen. Das lässt sich nicht rückgängig machen.',
+    onlyManager:
+      'Nur Sie verwalten %{buildings}. Laden Sie zuerst jemanden zur Verwaltung ein, sonst kann dort niemand verwalten, bis der Support den Zugang wiederherstellt.',
+    moreBuildings: '%{names} und %{count} weitere',
+    done: 'Ihr Konto wurde gelöscht.',
+  },
+  version: 'Oblo %{version}',
+  stored: {
+    title: 'Was gespeichert wird',
+    intro:
+      'Das ist alles, was Oblo über Sie speichert, und wer es ausser Ihnen und dem Betreiber des Servers sieht. Es gibt keine Werbung und kein Tracking.',
+    audiences: {
+      neighbours: 'Nachbarn und Verwaltung sehen',
+      management: 'Nur die Verwaltung sieht',
+      support: 'Nur der Support sieht',
+      nobody: 'Sonst niemand sieht',
+    },
+    items: {
+      slots: {
+        title: 'Ihre Wohnung bei einer Waschzeit',
+        text: 'Die Wohnung und die reservierte Zeit. Ihren Namen sehen Nachbarn nie.',
+      },
+      warnings: {
+        title: 'Dass ein Problem gemeldet ist',
+        text: 'Art und Datum, bis es behoben ist. Nachbarn sehen nicht, wer es gemeldet hat.',
+      },
+      membership: {
+        title: 'Name und Rolle',
+        text: 'Mit Ihrer Wohnung, in jeder Liegenschaft, der Sie beitreten.',
+      },
+      fixedTimes: {
+        title: 'Anträge auf fixe Waschzeiten',
+        text: 'Die Zeit, Ihre Notiz und der Entscheid.',
+      },
+      bookings: {
+        title: 'Reservationen und Rückmeldungen',
+        text: 'Ein- und Auschecken, verpasste und stornierte Waschzeiten sowie Bewertung, Häkchen und Kommentar.',
+      },
+      reports: {
+        title: 'Problemmeldungen',
+        text: 'Ihre Wohnung, Beschreibung und Foto. Fotos werden ohne Standort gespeichert.',
+      },
+      support: {
+        title: 'Nachrichten an den Support',
+        text: 'Sie gehen mit Ihrer Adresse per E-Mail an den Support, damit Sie Antwort erhalten.',
+      },
+      email: {
+        title: 'E-Mail-Adresse',
+        text: 'Für Anmeldung, Erinnerungen und Hinweise. Eine Mitteilung bleibt nur bis zum Versand gespeichert.',
+      },
+      preferences: {
+        title: 'Einstellungen und Hinweise',
+        text: 'Sprache, Erinnerungen und die Waschzeiten, auf die Sie warten.',
+      },
+      access: {
+        title: 'Zugangsdaten',
+        text: 'Wann Sie sich registriert haben, offene Anmeldungen und verwendete oder erstellte Einladungscodes. Gegen Missbrauch bleiben E-Mail- und IP-Adresse bis zu einem Tag in unlesbarer Form gespeichert.',
+      },
+      phone: {
+        title: 'Timer und Wecker',
+        text: 'Sie bleiben auf diesem Telefon, mit einer Offline-Kopie der angesehenen Daten, bis Sie sich abmelden.',
+      },
+    },
+    deletionTitle: 'Wenn Sie Ihr Konto löschen',
+    deletion:
+      'Frühere Reservationen, Rückmeldungen und der Text von Meldungen bleiben ohne Bezug zu Ihnen oder Ihrer Wohnung. Alles andere wird bei Oblo gelöscht.',
+  },
+};

@@ -1,1 +1,44 @@
-export const entry = {};
+export const entry = {
+  welcome: {
+    tagline: 'La buanderie de votre immeuble, sans calendrier papier.',
+    promise: 'Sans publicité, sans suivi',
+    expired: 'Veuillez vous reconnecter. Vos minuteurs continuent.',
+  },
+  signIn: 'Se connecter',
+  email: {
+    title: 'Votre e-mail',
+    description:
+      'Nous vous envoyons un code, sans mot de passe. Ni vos voisins ni la gérance ne voient votre adresse.',
+    label: 'Adresse e-mail',
+    placeholder: 'nom@exemple.ch',
+    send: 'Envoyer le code',
+  },
+  code: {
+    title: 'Saisissez le code',
+    description: 'Nous avons envoyé un code à 8 chiffres à %{email}.',
+    label: 'Code de connexion',
+    hint: 'Il est valable 10 minutes. Rien reçu ? Regardez dans les indésirables.',
+    incomplete: 'Saisissez les 8 chiffres.',
+    resend: 'Envoyer un nouveau code',
+    resent: 'Un nouveau code est en route.',
+  },
+  join: {
+    title: 'Rejoindre votre immeuble',
+    description: 'Votre gérance vous remet le code.',
+    code: 'Code d’invitation',
+    codeIncomplete: 'Saisissez les 8 caractères.',
+    name: 'Votre nom',
+    nameHint: 'Seule votre gérance le voit.',
+    apartment: 'Appartement',
+    apartmentPlaceholder: 'Par exemple 3B',
+    apartmentHint: 'Vos voisins le voient sur vos créneaux. La gérance peut laisser ce champ vide.',
+    apartmentRequired: 'Indiquez votre appartement, comme sur votre bail.',
+    submit: 'Rejoindre',
+  },
+  sharedLimit: {
+    title: 'Limite hebdomadaire commune',
+    message:
+      'Une autre personne est inscrite pour l’appartement %{label} : vos réservations comptent ensemble. Si vous n’habitez pas ensemble, demandez à %{managerOrg} de corriger l’appartement.',
+    continue: 'Continuer',
+  },
+};

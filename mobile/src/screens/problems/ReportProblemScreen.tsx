@@ -1,9 +1,77 @@
-import { RowsSkeleton, Screen } from '../../components/ui';
+import { useState } from 'react';
 
-export function ReportProblemScreen() {
+import { listOwnFaults } from '../../api/faults';
+import { FaultReportFields } from '../../components/problems/FaultReportFields';
+import { FaultReportRow } from '../../components/problems/FaultReportRow';
+import { FaultReportSheet } from '../../components/problems/FaultReportSheet';
+import {
+  AppText,
+  Button,
+  EmptyState,
+  ListScreen,
+  QueryContent,
+  ScreenDiscardGuard,
+  SectionHeading,
+  StackHeader,
+  WriteButton,
+} from '../../components/ui';
+import { useFaultReportForm } from '../../hooks/useFaultReportForm';
+import { usePagedQuery } from '../../hooks/usePagedQuery';
+import { useRoom } from '../../hooks/useRoom';
+import { useTranslation } from '../../locales';
+import type { RootScreenProps } from '../../navigation/routes';
+
+export function ReportProblemScreen({ navigation, route }: RootScreenProps<'ReportProblem'>) {
+  const t = useTranslation();
+  const { roomId, applianceId } = route.params;
+  const room = useRoom(roomId);
+  const reports = usePagedQuery(['faults', 'own'], listOwnFaults);
+  const { form, isSent, write, submitForm } = useFaultReportForm(roomId, applianceId);
+  const [openReportId, setOpenReportId] = useState<string | null>(null);
+
+  const formContent = isSent ? (
+    <EmptyState icon="check" title={t('problems.sent.title')} message={t('problems.sent.message')} />
+  ) : (
+    <QueryContent query={room}>
+      {(data) => <FaultReportFields room={data} control={form.control} />}
+    </QueryContent>
+  );
+  const footer = isSent ? (
+    <Button label={t('common.done')} onPress={() => navigation.goBack()} />
+  ) : (
+    room.data && <WriteButton label={t('problems.send')} write={write} onPress={submitForm} />
+  );
+
   return (
-    <Screen>
-      <RowsSkeleton />
-    </Screen>
+    <>
+      <ListScreen
+        // A new list starts at the top, where the confirmation is.
+        key={isSent ? 'confirmation' : 'form'}
+        header={<StackHeader title={t('common.reportProblem')} subtitle={room.data?.name} />}
+        footer={footer}
+        query={reports}
+        onRefresh={() => Promise.all([room.refetch(), reports.refetch()])}
+        listHeader={
+          <>
+            {formContent}
+            <SectionHeading title={t('problems.reports.title')} />
+          </>
+        }
+        emptyState={
+          <AppText variant="value" color="onSurfaceVariant">
+            {t('problems.reports.empty')}
+          </AppText>
+        }
+        keyExtractor={({ id }) => id}
+        renderItem={({ item, index }) => (
+          <FaultReportRow report={item} divider={index > 0} onPress={() => setOpenReportId(item.id)} />
+        )}
+      />
+      <FaultReportSheet
+        report={reports.data?.find(({ id }) => id === openReportId)}
+        onClose={() => setOpenReportId(null)}
+      />
+      <ScreenDiscardGuard hasUnsavedInput={form.formState.isDirty && !isSent} />
+    </>
   );
 }

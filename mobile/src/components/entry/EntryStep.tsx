@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useIsSignedIn } from '../../context/authStore';
+import { spacing } from '../../theme';
+import { AppText, Screen, StackHeader } from '../ui';
+
+type EntryStepProps = {
+  title: string;
+  description: string;
+  header?: ReactNode;
+  footer: ReactNode;
+  children: ReactNode;
+};
+
+/** One step of the way in: a large title, an explanation, the fields and a button. */
+export function EntryStep({
+  title,
+  description,
+  header = <StackHeader />,
+  footer,
+  children,
+}: EntryStepProps) {
+  const isSignedIn = useIsSignedIn();
+  return (
+    <Screen hidesOfflineBanner={!isSignedIn} header={header} footer={footer} contentStyle={styles.content}>
+      <View style={styles.intro}>
+        <AppText variant="title" role="heading">
+          {title}
+        </AppText>
+        <AppText variant="value" color="onSurfaceVariant">
+          {description}
+        </AppText>
+      </View>
+      {children}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ content: { gap: spacing.lg }, intro: { gap: spacing.xs } });

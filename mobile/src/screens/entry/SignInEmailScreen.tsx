@@ -1,0 +1,58 @@
+import { useForm } from 'react-hook-form';
+
+import { hasErrorCode } from '../../api/apiError';
+import { limits } from '../../api/limits';
+import { EntryStep } from '../../components/entry/EntryStep';
+import { SignInButton } from '../../components/entry/SignInButton';
+import { FormTextField } from '../../components/ui';
+import { useSignInCodeRequest } from '../../hooks/useSignIn';
+import { useTranslation } from '../../locales';
+import type { RootScreenProps } from '../../navigation/routes';
+import { describeError } from '../../utils/describeError';
+
+/** Catches slips without a request; the server has the full rule. */
+const EMAIL_PATTERN = /^[^\s@]+@[^\s@]+\.[^\s@]+$/;
+
+export function SignInEmailScreen({ navigation }: RootScreenProps<'SignInEmail'>) {
+  const t = useTranslation();
+  const { control, handleSubmit, setError } = useForm({ defaultValues: { email: '' } });
+  const request = useSignInCodeRequest({
+    onSuccess: (_, email) => navigation.navigate('SignInCode', { email }),
+    onError: (error) => {
+      if (hasErrorCode(error, 'invalid_email')) setError('email', { message: describeError(error) });
+    },
+  });
+  const submitForm = () => void handleSubmit(({ email }) => request.submit(email.trim().toLowerCase()))();
+
+  return (
+    <EntryStep
+      title={t('entry.email.title')}
+      description={t('entry.email.description')}
+      footer={
+        <SignInButton
+          label={t('entry.email.send')}
+          onPress={submitForm}
+          isPending={request.isPending}
+          error={hasErrorCode(request.error, 'invalid_email') ? null : request.error}
+        />
+      }
+    >
+      <FormTextField
+        control={control}
+        name="email"
+        limits={limits.Email}
+        validate={(text) => EMAIL_PATTERN.test(text.trim()) || t('errors.invalid_email')}
+        label={t('entry.email.label')}
+        placeholder={t('entry.email.placeholder')}
+        autoFocus
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        returnKeyType="send"
+        submitBehavior="submit"
+        onSubmitEditing={submitForm}
+      />
+    </EntryStep>
+  );
+}
