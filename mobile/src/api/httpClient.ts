@@ -1,4 +1,9 @@
-import axios, { isAxiosError, type AxiosError, type AxiosResponse } from 'axios';
+import axios, {
+  isAxiosError,
+  type AxiosError,
+  type AxiosResponse,
+  type InternalAxiosRequestConfig,
+} from 'axios';
 
 import { useAuthStore } from '../context/authStore';
 import { setOnline } from '../context/networkStore';
@@ -23,6 +28,11 @@ function getServerTimeHeader(response: AxiosResponse | undefined): string | unde
   return response?.headers['server-time'] as string | undefined;
 }
 
+function hasCurrentToken(config: InternalAxiosRequestConfig | undefined): boolean {
+  const { token } = useAuthStore.getState();
+  return token !== null && config?.headers.Authorization === formatAuthorization(token);
+}
+
 function readResponse(response: AxiosResponse): AxiosResponse {
   const serverTime = getServerTimeHeader(response);
   if (serverTime === undefined) {
@@ -31,6 +41,13 @@ function readResponse(response: AxiosResponse): AxiosResponse {
   }
   recordServerTime(serverTime);
   setOnline(true);
+
+  // A late answer must not put a signed-out account's data back into the cache. An expired token is no
+  // sign-out: the answer to DELETE /me can arrive after another request was refused.
+  const isAuthorized = response.config.headers.Authorization !== undefined;
+  if (isAuthorized && !hasCurrentToken(response.config) && !useAuthStore.getState().isExpired) {
+    throw new ApiError('unauthorized', 'response belongs to an earlier sign-in');
+  }
   return response;
 }
 
@@ -46,10 +63,7 @@ function rejectResponse(error: unknown): never {
   setOnline(!hasErrorCode(apiError, 'unreachable', 'service_unavailable'));
 
   // A late answer to a request of an earlier sign-in must not end the current one.
-  const { token } = useAuthStore.getState();
-  const usedCurrentToken =
-    token !== null && error.config?.headers.Authorization === formatAuthorization(token);
-  if (apiError.code === 'unauthorized' && usedCurrentToken) {
+  if (apiError.code === 'unauthorized' && hasCurrentToken(error.config)) {
     useAuthStore.setState({ token: null, isExpired: true });
   }
   throw apiError;
