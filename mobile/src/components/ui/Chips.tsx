@@ -1,13 +1,18 @@
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { sizes, spacing, useColors } from '../../theme';
+import { sizes, spacing, tones, useColors } from '../../theme';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
+
+const FILLED_COLORS = { foreground: 'onPrimary', background: 'primary' } as const;
+const UNSELECTED_COLORS = { foreground: 'onSurface', background: 'surfaceVariant' } as const;
 
 type ChipProps = {
   label: string;
   selected: boolean;
   onPress: () => void;
+  /** Marks the selection with a tint, beside a filled button that has to stand out. */
+  subtle?: boolean;
   /** `checkbox` where several chips can be selected. */
   role?: 'radio' | 'checkbox';
   /** Replaces `label` for screen readers. */
@@ -20,12 +25,15 @@ export function Chip({
   label,
   selected,
   onPress,
+  subtle = false,
   role = 'radio',
   accessibilityLabel,
   disabled,
   style,
 }: ChipProps) {
   const colors = useColors();
+  const selectedColors = subtle ? tones.primary : FILLED_COLORS;
+  const { foreground, background } = selected ? selectedColors : UNSELECTED_COLORS;
   return (
     <Touchable
       role={role}
@@ -33,14 +41,9 @@ export function Chip({
       aria-checked={selected}
       disabled={disabled}
       onPress={onPress}
-      style={[
-        styles.chip,
-        { backgroundColor: selected ? colors.primary : colors.surfaceVariant },
-        disabled && styles.disabled,
-        style,
-      ]}
+      style={[styles.chip, { backgroundColor: colors[background] }, disabled && styles.disabled, style]}
     >
-      <AppText variant="label" color={selected ? 'onPrimary' : 'onSurface'} centered>
+      <AppText variant="label" color={foreground} centered>
         {label}
       </AppText>
     </Touchable>
