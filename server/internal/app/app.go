@@ -90,7 +90,7 @@ func (a *App) Run(ctx context.Context) {
 	group.Wait()
 }
 
-// listJobs is in the order of a single run: a slot is released before its waiters are looked at.
+// listJobs is in the order of a single run: a no-show releases its slot before the wait queues advance.
 func listJobs(services httpapi.Services, pool *pgxpool.Pool, clock clock.Clock) []jobs.Job {
 	return []jobs.Job{
 		{Name: "apply booking deadlines", Interval: 10 * time.Second, Run: services.Booking.ApplyDeadlines},

@@ -29,8 +29,8 @@ func (s *Service) OpenPhoto(ctx context.Context, userID, reportID uuid.UUID) (io
 	return file, err
 }
 
-// DeleteOrphanedPhotos deletes the photos of deleted accounts. It forgets a name only after
-// the file is gone, so that the next call finishes an interrupted one.
+// DeleteOrphanedPhotos deletes the photos of deleted accounts. It clears photo_name only after
+// the file is deleted, so that the next call finishes an interrupted one.
 func (s *Service) DeleteOrphanedPhotos(ctx context.Context) error {
 	orphans, err := s.queries.ListOrphanedPhotos(ctx)
 	if err != nil {

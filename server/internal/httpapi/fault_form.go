@@ -82,7 +82,7 @@ func (f *faultForm) deletePhotoFile() {
 func (f *faultForm) readParts(body *multipart.Reader) error {
 	for range maxFormPartCount {
 		part, err := body.NextPart()
-		if err == io.EOF { // A wrapped io.EOF is a truncated body.
+		if err == io.EOF { //nolint:errorlint // NextPart wraps io.EOF for a truncated body; only the bare one is the end.
 			return nil
 		}
 		if err != nil {

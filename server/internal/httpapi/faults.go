@@ -43,6 +43,8 @@ func (h *handlers) ListBuildingFaults(ctx context.Context, request api.ListBuild
 	return api.ListBuildingFaults200JSONResponse(reports), err
 }
 
-func (h *handlers) ResolveApplianceFaults(ctx context.Context, request api.ResolveApplianceFaultsRequestObject) (api.ResolveApplianceFaultsResponseObject, error) {
+func (h *handlers) ResolveApplianceFaults(
+	ctx context.Context, request api.ResolveApplianceFaultsRequestObject,
+) (api.ResolveApplianceFaultsResponseObject, error) {
 	return api.ResolveApplianceFaults204Response{}, h.Fault.ResolveAppliance(ctx, getUserID(ctx), request.ID)
 }

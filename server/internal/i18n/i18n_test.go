@@ -87,10 +87,10 @@ func TestGermanUsesSwissSpelling(t *testing.T) {
 }
 
 func TestMissingTextFallsBackToEnglish(t *testing.T) {
-	empty := &fstest.MapFile{Data: []byte(`{"farewell": "Adieu"}`)}
+	otherLocale := &fstest.MapFile{Data: []byte(`{"farewell": "Adieu"}`)}
 	incompleteBundle := mustLoadBundle(fstest.MapFS{
 		"locales/en.json": {Data: []byte(`{"greeting": "Hello"}`)},
-		"locales/de.json": empty, "locales/fr.json": empty, "locales/it.json": empty,
+		"locales/de.json": otherLocale, "locales/fr.json": otherLocale, "locales/it.json": otherLocale,
 	})
 
 	text := Translator{localizer: goi18n.NewLocalizer(incompleteBundle, "de")}.Translate("greeting", nil)

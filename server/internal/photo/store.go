@@ -72,7 +72,12 @@ func (s *Store) Delete(name string) error {
 
 // writeJPEG syncs the file, because a committed report will refer to it.
 func (s *Store) writeJPEG(name string, content image.Image) error {
-	file, err := os.OpenFile(filepath.Join(s.directory, name), os.O_WRONLY|os.O_CREATE|os.O_EXCL, 0o600)
+	root, err := os.OpenRoot(s.directory)
+	if err != nil {
+		return err
+	}
+	defer func() { _ = root.Close() }()
+	file, err := root.OpenFile(name, os.O_WRONLY|os.O_CREATE|os.O_EXCL, 0o600)
 	if err != nil {
 		return err
 	}

@@ -79,7 +79,7 @@ func (r *Runner) publishMessages(ctx context.Context, messages []realtime.Messag
 	if len(messages) == 0 {
 		return
 	}
-	// The change is committed, so others must hear of it even if the caller has disconnected.
+	// The change is committed, so it is published even if the caller has disconnected.
 	ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), publishTimeout)
 	defer cancel()
 	if err := realtime.Publish(ctx, db.New(r.pool), messages...); err != nil {

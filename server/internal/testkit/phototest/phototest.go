@@ -70,7 +70,7 @@ func NewTransparentPNG(t testing.TB, width, height uint32) []byte {
 // WithJPEGOrientation inserts an EXIF segment into a JPEG file.
 func WithJPEGOrientation(file []byte, orientation byte) []byte {
 	payload := slices.Concat([]byte("Exif\x00\x00"), newEXIF(orientation))
-	segmentHeader := binary.BigEndian.AppendUint16([]byte{0xFF, 0xE1}, uint16(len(payload)+2))
+	segmentHeader := binary.BigEndian.AppendUint16([]byte{0xFF, 0xE1}, uint16(len(payload)+2)) //nolint:gosec // The payload has 52 bytes.
 	return slices.Concat(file[:2], segmentHeader, payload, file[2:])
 }
 
@@ -91,6 +91,6 @@ func newEXIF(orientation byte) []byte {
 
 func newPNGChunk(chunkType string, payload []byte) []byte {
 	body := slices.Concat([]byte(chunkType), payload)
-	chunk := slices.Concat(binary.BigEndian.AppendUint32(nil, uint32(len(payload))), body)
+	chunk := slices.Concat(binary.BigEndian.AppendUint32(nil, uint32(len(payload))), body) //nolint:gosec // Payloads are a few kilobytes.
 	return binary.BigEndian.AppendUint32(chunk, crc32.ChecksumIEEE(body))
 }
