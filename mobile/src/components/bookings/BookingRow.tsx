@@ -1,0 +1,67 @@
+import { useNavigation } from '@react-navigation/native';
+
+import type { Booking } from '../../api/types';
+import { useBookingAlarm } from '../../hooks/useAlarms';
+import { useRoomLabel } from '../../hooks/useBookableRooms';
+import { useServerClockSelector } from '../../hooks/useClockSelector';
+import { useTranslation } from '../../locales';
+import { formatInterval, joinLabels } from '../../schedule/labels';
+import type { Tone } from '../../theme';
+import { canCancelBooking, getSessionPhase, type SessionPhase } from '../../timers/sessionPhase';
+import { getLocalTime } from '../../utils/calendar';
+import { capitalize, formatTimeRange } from '../../utils/format';
+import { DateTile, ListRow, RoundButton, StatusBadge } from '../ui';
+import { SwipeToCancel } from './SwipeToCancel';
+
+/** The phases that need a remark. An upcoming or completed booking is the ordinary case of its list. */
+const BADGE_TONES: Partial<Record<SessionPhase, Tone>> = {
+  check_in_open: 'primary',
+  running: 'primary',
+  overtime: 'warning',
+  no_show: 'warning',
+  cancelled: 'neutral',
+};
+
+type BookingRowProps = { booking: Booking; divider: boolean; onCancel: (booking: Booking) => void };
+
+export function BookingRow({ booking, divider, onCancel }: BookingRowProps) {
+  const t = useTranslation();
+  const navigation = useNavigation();
+  const getRoomLabel = useRoomLabel();
+  const alarm = useBookingAlarm(booking);
+  const phase = useServerClockSelector((now) => getSessionPhase(booking, now));
+  const canCancel = useServerClockSelector((now) => canCancelBooking(booking, now));
+
+  const status = phase === 'upcoming' ? undefined : t(`bookings.phases.${phase}`);
+  const tone = BADGE_TONES[phase];
+  const interval = capitalize(formatInterval(booking));
+  const subtitle = joinLabels(
+    getRoomLabel(booking),
+    booking.source === 'fixed' && t('bookings.fixedSource'),
+    alarm && t('bookings.alarmAt', { time: getLocalTime(alarm.ringsAt, booking.timezone) }),
+  );
+  const hasCancelButton = canCancel && !tone;
+
+  const row = (
+    <ListRow
+      leading={<DateTile date={booking.date} />}
+      title={formatTimeRange(booking)}
+      subtitle={subtitle}
+      accessibilityLabel={joinLabels(interval, subtitle, status)}
+      trailing={status && tone && <StatusBadge label={status} tone={tone} />}
+      action={
+        hasCancelButton && (
+          <RoundButton
+            icon="close"
+            label={t('bookings.cancelBooking', { slot: interval })}
+            onPress={() => onCancel(booking)}
+          />
+        )
+      }
+      chevron={!hasCancelButton && !tone}
+      divider={divider}
+      onPress={() => navigation.navigate('Booking', { bookingId: booking.id })}
+    />
+  );
+  return canCancel ? <SwipeToCancel onCancel={() => onCancel(booking)}>{row}</SwipeToCancel> : row;
+}

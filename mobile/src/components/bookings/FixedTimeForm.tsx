@@ -1,0 +1,109 @@
+import { StyleSheet, View } from 'react-native';
+
+import { limits } from '../../api/limits';
+import type { Room } from '../../api/types';
+import { useBookableRooms, useRoomLabel } from '../../hooks/useBookableRooms';
+import { useFixedTimeForm } from '../../hooks/useFixedTimeForm';
+import { useTranslation } from '../../locales';
+import { formatRecurrence } from '../../schedule/labels';
+import { spacing } from '../../theme';
+import { capitalize, formatTimeRange, formatWeekday } from '../../utils/format';
+import {
+  AppText,
+  ChipGroup,
+  FormTextField,
+  FormTimeField,
+  Screen,
+  ScreenDiscardGuard,
+  StackHeader,
+  WriteButton,
+} from '../ui';
+import { FormSection } from './FormSection';
+import { TimeProposals } from './TimeProposals';
+
+const UNKNOWN_TIMES = { startTime: '··:··', endTime: '··:··' };
+
+type FixedTimeFormProps = { room: Room; onRoomChange: (roomId: string) => void; onSent: () => void };
+
+export function FixedTimeForm({ room, onRoomChange, onSent }: FixedTimeFormProps) {
+  const t = useTranslation();
+  const rooms = useBookableRooms();
+  const getRoomLabel = useRoomLabel();
+  const { control, ...form } = useFixedTimeForm(room, onSent);
+
+  return (
+    <Screen
+      header={
+        <StackHeader
+          title={t('bookings.form.title')}
+          subtitle={getRoomLabel({ roomId: room.id, roomName: room.name })}
+        />
+      }
+      footer={<WriteButton write={form.write} label={t('bookings.form.submit')} onPress={form.submitForm} />}
+      contentStyle={styles.content}
+    >
+      <View>
+        <AppText variant="value" color="onSurfaceVariant">
+          {formatRecurrence(form.weekday)}
+        </AppText>
+        <AppText variant="display" maxFontSizeMultiplier={1}>
+          {formatTimeRange(form.times ?? UNKNOWN_TIMES)}
+        </AppText>
+        <AppText variant="secondary" color="onSurfaceVariant">
+          {t('bookings.form.intro')}
+        </AppText>
+      </View>
+      {rooms.length > 1 && (
+        <FormSection title={t('bookings.form.room')}>
+          <ChipGroup
+            label={t('bookings.form.room')}
+            options={rooms.map(({ id, name }) => ({
+              value: id,
+              label: getRoomLabel({ roomId: id, roomName: name }),
+            }))}
+            value={room.id}
+            onChange={onRoomChange}
+          />
+        </FormSection>
+      )}
+      <FormSection title={t('bookings.form.weekday')}>
+        <ChipGroup
+          label={t('bookings.form.weekday')}
+          options={room.openWeekdays.map((weekday) => ({
+            value: weekday,
+            label: capitalize(formatWeekday(weekday, 'weekdayShort')),
+            accessibilityLabel: formatWeekday(weekday),
+          }))}
+          value={form.weekday}
+          onChange={form.setWeekday}
+        />
+      </FormSection>
+      <TimeProposals room={room} range={form.range} onChange={form.setRange} />
+      <FormSection title={t('bookings.form.customTime')}>
+        <View style={styles.times}>
+          <View style={styles.time}>
+            <FormTimeField control={control} name="startTime" label={t('bookings.form.from')} />
+          </View>
+          <View style={styles.time}>
+            <FormTimeField control={control} name="endTime" label={t('bookings.form.until')} />
+          </View>
+        </View>
+      </FormSection>
+      <FormTextField
+        control={control}
+        name="note"
+        label={t('bookings.form.note')}
+        placeholder={t('common.optional')}
+        limits={limits.Comment}
+        multiline
+      />
+      <ScreenDiscardGuard hasUnsavedInput={form.hasUnsavedInput} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.lg },
+  times: { flexDirection: 'row', gap: spacing.sm },
+  time: { flex: 1 },
+});

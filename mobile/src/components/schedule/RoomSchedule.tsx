@@ -1,0 +1,167 @@
+import { useNavigation } from '@react-navigation/native';
+import { useQueryClient } from '@tanstack/react-query';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Booking, Membership, Schema, Slot } from '../../api/types';
+import { invalidateScopes } from '../../context/queryCache';
+import { useScheduleWeek } from '../../hooks/useScheduleWeek';
+import { useTranslation } from '../../locales';
+import { formatUsage } from '../../schedule/labels';
+import { findSlot } from '../../schedule/slots';
+import { GUTTER, spacing, useColors } from '../../theme';
+import { getLocalDate } from '../../utils/calendar';
+import { formatDate } from '../../utils/format';
+import { AlarmSheet } from '../session/AlarmSheet';
+import { SessionSummary } from '../session/SessionSummary';
+import { Notice, QueryContent, Screen, Sheet } from '../ui';
+import { DaySlotList } from './DaySlotList';
+import { FaultWarnings } from './FaultWarnings';
+import { useGridLayout } from './gridLayout';
+import { NextFreeSlot } from './NextFreeSlot';
+import { ScheduleHeader } from './ScheduleHeader';
+import { SlotDetails } from './SlotDetails';
+import { GridHeader, WeekStrip } from './WeekDays';
+import { WeekGrid, WeekGridSkeleton } from './WeekGrid';
+import { WeekPager } from './WeekPager';
+
+const WEEK_HEADER_INDEX = 1;
+
+type RoomScheduleProps = {
+  membership: Membership;
+  room: Schema['RoomSummary'];
+  /** The start of a slot whose sheet opens each time this changes to a value. */
+  linkedStart: string | undefined;
+};
+
+export function RoomSchedule({ membership, room, linkedStart }: RoomScheduleProps) {
+  const t = useTranslation();
+  const colors = useColors();
+  const navigation = useNavigation();
+  const queryClient = useQueryClient();
+  const { fitsGrid } = useGridLayout();
+  const { now, today, week, selectedDate, selectDate, query, currentSchedule, nextSchedule, ...paging } =
+    useScheduleWeek(room.id, membership.timezone);
+  const [openedStart, setOpenedStart] = useState<string | null>(null);
+  const [newBooking, setNewBooking] = useState<Booking | null>(null);
+  const [handledLink, setHandledLink] = useState<string>();
+
+  const schedule = query.data;
+  const openedSlot = schedule && openedStart ? findSlot(schedule, openedStart) : undefined;
+  const hasApartment = membership.apartmentLabel !== '';
+  const closeSlot = () => setOpenedStart(null);
+
+  function openSlot(start: string): void {
+    selectDate(getLocalDate(start, membership.timezone));
+    setOpenedStart(start);
+  }
+
+  function handleSlotPress({ bookingId, start }: Slot): void {
+    if (bookingId) navigation.navigate('Booking', { bookingId });
+    else openSlot(start);
+  }
+
+  function handleBooked(booking: Booking): void {
+    closeSlot();
+    if (booking.status === 'checked_in') navigation.navigate('Booking', { bookingId: booking.id });
+    else setNewBooking(booking);
+  }
+
+  if (linkedStart !== handledLink) {
+    setHandledLink(linkedStart);
+    if (linkedStart) openSlot(linkedStart);
+  }
+
+  const nextFreeSlot = hasApartment && currentSchedule && (
+    <NextFreeSlot
+      currentSchedule={currentSchedule}
+      nextSchedule={nextSchedule}
+      now={now}
+      today={today}
+      onPress={handleSlotPress}
+    />
+  );
+
+  return (
+    <Screen
+      header={<ScheduleHeader membership={membership} room={room} />}
+      onRefresh={() => invalidateScopes(queryClient, ['schedule', 'bookings', 'me'])}
+      stickyHeaderIndices={fitsGrid ? [WEEK_HEADER_INDEX] : undefined}
+      contentStyle={styles.content}
+    >
+      <View style={styles.summary}>
+        <SessionSummary fallback={nextFreeSlot} />
+        {currentSchedule && <FaultWarnings schedule={currentSchedule} />}
+      </View>
+      <View style={[styles.weekHeader, { backgroundColor: colors.background }]}>
+        <WeekPager
+          week={week}
+          subtitle={
+            hasApartment ? schedule && formatUsage(schedule.usage) : t('schedule.noApartment.summary')
+          }
+          onPrevious={paging.showPreviousWeek}
+          onNext={paging.showNextWeek}
+        />
+        {schedule && !paging.showNextWeek && (
+          <Notice
+            tone="neutral"
+            icon="lock-clock"
+            message={t('schedule.week.horizon', {
+              days: t('common.dayCount', { count: schedule.horizonDays }),
+              date: formatDate(schedule.horizonDate, 'dayMonth'),
+            })}
+          />
+        )}
+        {fitsGrid ? (
+          <GridHeader week={week} today={today} />
+        ) : (
+          <WeekStrip
+            week={week}
+            today={today}
+            schedule={schedule}
+            now={now}
+            selectedDate={selectedDate}
+            onSelect={selectDate}
+          />
+        )}
+      </View>
+      <QueryContent query={query} skeleton={fitsGrid ? <WeekGridSkeleton /> : undefined}>
+        {(data) =>
+          fitsGrid ? (
+            <WeekGrid schedule={data} now={now} onSlotPress={handleSlotPress} />
+          ) : (
+            <DaySlotList schedule={data} date={selectedDate} now={now} onSlotPress={handleSlotPress} />
+          )
+        }
+      </QueryContent>
+      <Sheet visible={openedSlot !== undefined} onClose={closeSlot}>
+        {schedule && openedSlot && (
+          <SlotDetails
+            key={openedSlot.start}
+            membership={membership}
+            roomName={room.name}
+            schedule={schedule}
+            slot={openedSlot}
+            now={now}
+            onClose={closeSlot}
+            onBooked={handleBooked}
+            onShowNextWeek={paging.showNextWeek}
+          />
+        )}
+      </Sheet>
+      <AlarmSheet booking={newBooking} variant="offer" onClose={() => setNewBooking(null)} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingTop: 0 },
+  summary: { gap: spacing.xs },
+  weekHeader: {
+    gap: spacing.xs,
+    marginHorizontal: -GUTTER,
+    paddingHorizontal: GUTTER,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.xxs,
+  },
+});
