@@ -67,7 +67,8 @@ func run(ctx context.Context, shouldSeed bool) error {
 	mailer := printingMailer{Mailer: routes.mailer, output: os.Stdout}
 	routes.push = fake.NewPushGateway(notification.NewGateway(pool, routes.mailer))
 	dependencies := app.Dependencies{
-		Settings: config.Settings{ //nolint:gosec // The secret is public on purpose: tokens survive a restart.
+		Settings: config.Settings{
+			// A fixed secret keeps tokens valid across restarts.
 			JWTSecret:       "development-only-secret-of-32-bytes",
 			SupportEmail:    "support@example.com",
 			UploadDirectory: uploadDirectory,

@@ -34,7 +34,7 @@ type command struct {
 // Run executes the command that arguments name and writes its result to output.
 func Run(ctx context.Context, arguments []string, environment map[string]string, output io.Writer) error {
 	if len(arguments) == 0 {
-		return errors.New("missing command\n\n" + usage)
+		return fmt.Errorf("missing command\n\n%s", usage)
 	}
 	name := arguments[0]
 	c := command{flags: flag.NewFlagSet(name, flag.ContinueOnError), arguments: arguments[1:], environment: environment, output: output}

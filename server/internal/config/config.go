@@ -8,6 +8,7 @@ import (
 	"net/mail"
 	"net/url"
 	"os"
+	"strings"
 
 	"github.com/caarlos0/env/v11"
 )
@@ -58,6 +59,9 @@ func LoadServer(environment map[string]string) (Server, error) {
 	server, err := env.ParseAsWithOptions[Server](env.Options{Environment: environment})
 	if err != nil {
 		return Server{}, err
+	}
+	for index, proxy := range server.Settings.TrustedProxies {
+		server.Settings.TrustedProxies[index] = strings.TrimSpace(proxy)
 	}
 	return server, server.Settings.validate()
 }

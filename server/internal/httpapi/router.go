@@ -47,7 +47,6 @@ type Dependencies struct {
 
 // handlers implements api.StrictServerInterface, with one file per resource.
 type handlers struct {
-	api.StrictServerInterface
 	Dependencies
 	operations operationIndex
 }
