@@ -1,0 +1,16 @@
+import type { Schema } from '../../api/types';
+import { formatApartment, formatInterval } from '../../utils/manageText';
+import { ListRow } from '../ui';
+
+/** The bookings that a block or the archiving of a room would cancel. */
+export function AffectedBookings({ conflicts }: { conflicts: Schema['Conflict'][] }) {
+  return conflicts.map((conflict, index) => (
+    <ListRow
+      key={conflict.start}
+      icon="bookmark-remove-outline"
+      title={formatInterval(conflict)}
+      subtitle={formatApartment(conflict.apartmentLabel)}
+      divider={index > 0}
+    />
+  ));
+}

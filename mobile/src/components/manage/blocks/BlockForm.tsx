@@ -1,0 +1,134 @@
+import { useState, type ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+
+import { createBlock } from '../../../api/blocks';
+import { limits } from '../../../api/limits';
+import type { Room, Schema } from '../../../api/types';
+import { getServerTime } from '../../../context/serverClock';
+import { useConflictWrite } from '../../../hooks/useManageWrite';
+import { useTranslation } from '../../../locales';
+import { convertPeriodToInterval, formatPeriod, WHOLE_DAY, type DateRange } from '../../../utils/blockPeriod';
+import { getLocalDate } from '../../../utils/calendar';
+import {
+  AppText,
+  ChipGroup,
+  ConfirmSheet,
+  FormTextField,
+  Screen,
+  ScreenDiscardGuard,
+  WriteButton,
+} from '../../ui';
+import { AffectedBookings } from '../AffectedBookings';
+import { FieldGroup, FieldStack } from '../FieldStack';
+import { BlockTimeFields } from './BlockTimeFields';
+import { DateRangeCalendar } from './DateRangeCalendar';
+
+type BlockFormProps = {
+  header: ReactNode;
+  rooms: Room[];
+  defaultRoom: Room;
+  timezone: string;
+  onCreated: () => void;
+};
+
+export function BlockForm({ header, rooms, defaultRoom, timezone, onCreated }: BlockFormProps) {
+  const t = useTranslation();
+  const { control, handleSubmit, formState } = useForm({ defaultValues: { reason: '' } });
+  const [roomId, setRoomId] = useState(defaultRoom.id);
+  const [range, setRange] = useState<DateRange | null>(null);
+  const [times, setTimes] = useState<Schema['SlotTime'] | null>(null);
+
+  const room = rooms.find(({ id }) => id === roomId) ?? defaultRoom;
+  const period = range && { ...range, ...(times ?? WHOLE_DAY) };
+  const isSingleDay = range?.date === range?.endDate;
+  const endsBeforeStart = isSingleDay && times !== null && times.endTime <= times.startTime;
+
+  const create = useConflictWrite({
+    write: (body: Schema['BlockInput']) => createBlock(room.id, body),
+    onSuccess: onCreated,
+  });
+  const count = create.conflicts.length;
+
+  const submitForm = (cancelBookings: boolean) =>
+    handleSubmit(({ reason }) => {
+      if (!period || endsBeforeStart) return;
+      create.submit({ ...convertPeriodToInterval(period, timezone), reason: reason.trim(), cancelBookings });
+    })();
+
+  /** Another room may have another slot grid, so the times start over. */
+  function changeRoom(id: string): void {
+    setRoomId(id);
+    setTimes(null);
+  }
+
+  const isDayMissing = formState.isSubmitted && !period;
+  return (
+    <Screen
+      header={header}
+      footer={
+        <>
+          <AppText
+            variant="secondaryStrong"
+            color={isDayMissing ? 'error' : 'onSurfaceVariant'}
+            centered
+            aria-live="polite"
+          >
+            {period ? formatPeriod(period) : t('manage.blocks.dayRequired')}
+          </AppText>
+          <WriteButton
+            write={create}
+            label={t('manage.blocks.create')}
+            onPress={() => void submitForm(false)}
+          />
+        </>
+      }
+    >
+      <FieldStack>
+        {rooms.length > 1 && (
+          <ChipGroup
+            label={t('manage.rooms.defaultName')}
+            options={rooms.map(({ id, name }) => ({ value: id, label: name }))}
+            value={room.id}
+            onChange={changeRoom}
+          />
+        )}
+        <FormTextField
+          control={control}
+          name="reason"
+          limits={limits.Reason}
+          label={t('manage.reason')}
+          placeholder={t('manage.blocks.reasonPlaceholder')}
+          hint={t('manage.blocks.reasonHint')}
+          returnKeyType="done"
+        />
+        <FieldGroup hint={t('manage.blocks.rangeHint')}>
+          <DateRangeCalendar
+            today={getLocalDate(getServerTime(), timezone)}
+            range={range}
+            onChange={setRange}
+          />
+        </FieldGroup>
+        <BlockTimeFields
+          slotTimes={room.slotTimes}
+          isSingleDay={isSingleDay}
+          times={times}
+          onChange={setTimes}
+          error={endsBeforeStart ? t('errors.ends_before_start') : undefined}
+        />
+      </FieldStack>
+      <ConfirmSheet
+        visible={count > 0}
+        onClose={() => create.setConflicts([])}
+        title={t('manage.affectedTitle', { count })}
+        message={t('manage.blocks.cancels')}
+        confirmLabel={t('manage.blocks.cancelAndBlock')}
+        dismissLabel={t('common.back')}
+        onConfirm={() => void submitForm(true)}
+        write={create}
+      >
+        <AffectedBookings conflicts={create.conflicts} />
+      </ConfirmSheet>
+      <ScreenDiscardGuard hasUnsavedInput={formState.isDirty} />
+    </Screen>
+  );
+}

@@ -1,0 +1,52 @@
+import { useForm } from 'react-hook-form';
+
+import { limits } from '../../../api/limits';
+import { cancelManagedBooking } from '../../../api/managedBookings';
+import type { Schema } from '../../../api/types';
+import { useManageWrite } from '../../../hooks/useManageWrite';
+import { useTranslation } from '../../../locales';
+import { formatApartment, formatInterval, joinFacts } from '../../../utils/manageText';
+import { FormTextField, SheetContent, SheetDiscardGuard, WriteButton } from '../../ui';
+import { FieldStack } from '../FieldStack';
+
+type CancelBookingFormProps = {
+  booking: Schema['LocalInterval'] & { id: string; apartmentLabel: string };
+  proposedReason?: string;
+  onCancelled: () => void;
+};
+
+export function CancelBookingForm({ booking, proposedReason = '', onCancelled }: CancelBookingFormProps) {
+  const t = useTranslation();
+  const { control, handleSubmit, formState } = useForm({ defaultValues: { reason: proposedReason } });
+  const cancel = useManageWrite({
+    write: (reason: string) => cancelManagedBooking(booking.id, { reason }),
+    onSuccess: onCancelled,
+  });
+
+  return (
+    <SheetContent
+      title={t('manage.bookings.cancelTitle')}
+      description={joinFacts(formatApartment(booking.apartmentLabel), formatInterval(booking))}
+      footer={
+        <WriteButton
+          write={cancel}
+          variant="destructive"
+          label={t('manage.bookings.cancel')}
+          onPress={handleSubmit(({ reason }) => cancel.submit(reason.trim()))}
+        />
+      }
+    >
+      <FieldStack>
+        <FormTextField
+          control={control}
+          name="reason"
+          limits={limits.Reason}
+          label={t('manage.reason')}
+          hint={t('manage.bookings.reasonHint')}
+          multiline
+        />
+      </FieldStack>
+      <SheetDiscardGuard hasUnsavedInput={formState.isDirty} />
+    </SheetContent>
+  );
+}

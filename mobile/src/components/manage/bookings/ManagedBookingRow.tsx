@@ -1,0 +1,41 @@
+import type { Schema } from '../../../api/types';
+import { useTranslation } from '../../../locales';
+import { formatTimeRange } from '../../../utils/format';
+import { formatApartment, joinFacts } from '../../../utils/manageText';
+import { ListRow, StatusBadge } from '../../ui';
+
+type ManagedBookingRowProps = {
+  booking: Schema['ManagedBooking'];
+  showsRoom: boolean;
+  divider: boolean;
+  onPress: () => void;
+};
+
+/** A checked-in booking cannot be cancelled, so its row does not open. */
+export function ManagedBookingRow({ booking, showsRoom, divider, onPress }: ManagedBookingRowProps) {
+  const t = useTranslation();
+  const isCheckedIn = booking.status === 'checked_in';
+  const title = formatTimeRange(booking);
+  const subtitle = joinFacts(
+    formatApartment(booking.apartmentLabel),
+    booking.displayName,
+    showsRoom && booking.roomName,
+  );
+  const fixedLabel = booking.source === 'fixed' ? t('manage.bookings.fixed') : undefined;
+  const badgeLabel = isCheckedIn ? t('manage.bookings.checkedIn') : fixedLabel;
+  return (
+    <ListRow
+      title={title}
+      subtitle={subtitle}
+      trailing={
+        badgeLabel !== undefined && (
+          <StatusBadge label={badgeLabel} tone={isCheckedIn ? 'primary' : 'neutral'} />
+        )
+      }
+      accessibilityLabel={joinFacts(title, subtitle, badgeLabel)}
+      chevron={!isCheckedIn}
+      divider={divider}
+      onPress={isCheckedIn ? undefined : onPress}
+    />
+  );
+}

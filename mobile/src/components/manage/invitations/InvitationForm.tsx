@@ -1,0 +1,80 @@
+import { useController, useForm } from 'react-hook-form';
+
+import { limits } from '../../../api/limits';
+import { createInvitation } from '../../../api/managedInvitations';
+import type { Membership, Schema } from '../../../api/types';
+import { useManageWrite } from '../../../hooks/useManageWrite';
+import { useTranslation } from '../../../locales';
+import {
+  getExpiryInstant,
+  getProposedInvitation,
+  type InvitationValues,
+} from '../../../utils/invitationForm';
+import { ChipGroup, SheetContent, SheetDiscardGuard, WriteButton } from '../../ui';
+import { FieldGroup, FieldStack } from '../FieldStack';
+import { FormNumberField } from '../FormNumberField';
+
+const ROLES: Schema['Role'][] = ['tenant', 'manager'];
+const VALID_DAY_OPTIONS = [7, 30, 90];
+
+type InvitationFormProps = { membership: Membership; onCreated: (invitation: Schema['Invitation']) => void };
+
+export function InvitationForm({ membership, onCreated }: InvitationFormProps) {
+  const t = useTranslation();
+  const { control, handleSubmit, formState, reset } = useForm({
+    defaultValues: getProposedInvitation('tenant'),
+  });
+  const { field: roleField } = useController({ control, name: 'role' });
+  const { field: validDaysField } = useController({ control, name: 'validDays' });
+  const create = useManageWrite({
+    write: ({ role, maxUses, validDays }: InvitationValues) =>
+      createInvitation(membership.buildingId, {
+        role,
+        maxUses: Number(maxUses),
+        expiresAt: getExpiryInstant(validDays, membership.timezone),
+      }),
+    onSuccess: onCreated,
+  });
+
+  return (
+    <SheetContent
+      title={t('manage.invitations.new')}
+      footer={
+        <WriteButton
+          write={create}
+          label={t('manage.invitations.create')}
+          onPress={handleSubmit(create.submit)}
+        />
+      }
+    >
+      <FieldStack>
+        <FieldGroup hint={t(`manage.invitations.roleHints.${roleField.value}`)}>
+          <ChipGroup
+            label={t('manage.invitations.role')}
+            options={ROLES.map((value) => ({ value, label: t(`common.roles.${value}`) }))}
+            value={roleField.value}
+            onChange={(role) => reset(getProposedInvitation(role))}
+          />
+        </FieldGroup>
+        <FormNumberField
+          control={control}
+          name="maxUses"
+          label={t('manage.invitations.maxUses')}
+          range={limits.MaxUses}
+        />
+        <FieldGroup label={t('manage.invitations.validFor')}>
+          <ChipGroup
+            label={t('manage.invitations.validFor')}
+            options={VALID_DAY_OPTIONS.map((count) => ({
+              value: count,
+              label: t('common.dayCount', { count }),
+            }))}
+            value={validDaysField.value}
+            onChange={validDaysField.onChange}
+          />
+        </FieldGroup>
+      </FieldStack>
+      <SheetDiscardGuard hasUnsavedInput={formState.isDirty} />
+    </SheetContent>
+  );
+}

@@ -1,0 +1,51 @@
+import type { Schema } from '../../../api/types';
+import { useTranslation } from '../../../locales';
+import { formatExpiry, formatInvitationCode, formatRemainingUses } from '../../../utils/invitationText';
+import { joinFacts } from '../../../utils/manageText';
+import { IconAvatar, ListRow, StatusBadge } from '../../ui';
+
+type InvitationRowProps = {
+  invitation: Schema['Invitation'];
+  timezone: string;
+  divider: boolean;
+  onPress: () => void;
+};
+
+export function InvitationRow({ invitation, timezone, divider, onPress }: InvitationRowProps) {
+  const t = useTranslation();
+  const { role, status } = invitation;
+  const code = formatInvitationCode(invitation.code);
+  const roleName = t(`common.roles.${role}`);
+  const icon = role === 'manager' ? 'shield-account-outline' : 'key-outline';
+
+  if (status === 'active') {
+    const expiry = t('manage.invitations.until', { date: formatExpiry(invitation, timezone) });
+    return (
+      <ListRow
+        leading={<IconAvatar icon={icon} tone="primary" />}
+        title={code}
+        subtitle={`${joinFacts(roleName, formatRemainingUses(invitation))}\n${expiry}`}
+        chevron
+        divider={divider}
+        onPress={onPress}
+      />
+    );
+  }
+
+  const statusLabel = t(`manage.invitations.statuses.${status}`);
+  const subtitle = joinFacts(
+    roleName,
+    t('manage.invitations.usedCount', { usedCount: invitation.usedCount }),
+  );
+  return (
+    <ListRow
+      leading={<IconAvatar icon={icon} />}
+      title={code}
+      titleColor="onSurfaceVariant"
+      subtitle={subtitle}
+      trailing={<StatusBadge label={statusLabel} tone="neutral" />}
+      accessibilityLabel={joinFacts(code, subtitle, statusLabel)}
+      divider={divider}
+    />
+  );
+}

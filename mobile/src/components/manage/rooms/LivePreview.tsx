@@ -1,0 +1,50 @@
+import { hasErrorCode } from '../../../api/apiError';
+import type { Schema } from '../../../api/types';
+import { useTranslation } from '../../../locales';
+import { formatDuration } from '../../../utils/format';
+import { Notice, Skeleton, SkeletonBlock, type QueryState } from '../../ui';
+import { FieldStack } from '../FieldStack';
+import { SlotPreview } from './SlotPreview';
+
+/** The server's refusals of opening hours, which the form shows at a field. */
+export function isOpeningHoursError(error: unknown): boolean {
+  return hasErrorCode(error, 'closes_before_opening', 'slot_longer_than_day');
+}
+
+type LivePreviewProps = { query: QueryState<Schema['RoomPreview']>; openDayCount: number };
+
+/** The slots of the unsaved settings, and what these do to existing bookings. */
+export function LivePreview({ query: { data, error, refetch }, openDayCount }: LivePreviewProps) {
+  const t = useTranslation();
+  if (isOpeningHoursError(error)) return <SlotPreview slotTimes={[]} openDayCount={openDayCount} />;
+  if (error) {
+    const action = { label: t('common.retry'), onPress: () => void refetch() };
+    return <Notice tone="neutral" message={t('manage.rooms.previewFailed')} action={action} />;
+  }
+  if (!data) {
+    return (
+      <Skeleton>
+        <SkeletonBlock height={200} />
+      </Skeleton>
+    );
+  }
+
+  const { slotTimes, unusedMinutes, misfitBookingCount, misfitFixedTimeCount } = data;
+  return (
+    <FieldStack>
+      <SlotPreview slotTimes={slotTimes} openDayCount={openDayCount} />
+      {unusedMinutes > 0 && (
+        <Notice
+          tone="neutral"
+          message={t('manage.rooms.unused', { duration: formatDuration(unusedMinutes) })}
+        />
+      )}
+      {misfitBookingCount > 0 && (
+        <Notice message={t('manage.rooms.misfitBookings', { count: misfitBookingCount })} />
+      )}
+      {misfitFixedTimeCount > 0 && (
+        <Notice message={t('manage.rooms.misfitFixedTimes', { count: misfitFixedTimeCount })} />
+      )}
+    </FieldStack>
+  );
+}

@@ -1,0 +1,33 @@
+import { useState } from 'react';
+
+import { hasErrorCode } from '../api/apiError';
+import type { Schema } from '../api/types';
+import { useWrite, type WriteOptions } from './useWrite';
+
+type ManageWriteOptions<Result, Input> = Omit<WriteOptions<Result, Input>, 'invalidates'>;
+
+/** A manager's write. The manager may live in the building, so the tenant's screens refetch too. */
+export function useManageWrite<Result, Input = void>(options: ManageWriteOptions<Result, Input>) {
+  return useWrite({
+    ...options,
+    invalidates: ['manage', 'me', 'rooms', 'schedule', 'bookings', 'waitAlerts', 'fixedRequests', 'faults'],
+  });
+}
+
+/** A manager's write that the server may refuse with a list of conflicts. That refusal is not an `error`. */
+export function useConflictWrite<Result, Input = void>(
+  options: Omit<ManageWriteOptions<Result, Input>, 'onError'>,
+) {
+  const [conflicts, setConflicts] = useState<Schema['Conflict'][]>([]);
+  const write = useManageWrite({
+    ...options,
+    onError: (error) => {
+      if (isConflictError(error)) setConflicts(error.details.conflicts ?? []);
+    },
+  });
+  return { ...write, error: isConflictError(write.error) ? null : write.error, conflicts, setConflicts };
+}
+
+function isConflictError(error: unknown) {
+  return hasErrorCode(error, 'block_conflict', 'fixed_time_conflict');
+}
