@@ -4,10 +4,6 @@ import { translate } from '../locales';
 import { getLocalDate } from './calendar';
 import { capitalize, formatDate, formatRelativeDate, formatTimeRange, formatWeekday } from './format';
 
-export function joinFacts(...facts: (string | false | undefined)[]): string {
-  return facts.filter(Boolean).join(', ');
-}
-
 /** `label` is absent once the author's account is deleted, and empty for a manager without an apartment. */
 export function formatApartment(label: string | undefined): string {
   if (label === undefined) return translate('manage.formerMember');
@@ -24,7 +20,7 @@ export function formatPastDate(date: string, timezone: string): string {
   );
 }
 
-export function formatInterval(interval: Schema['LocalInterval']): string {
+export function formatShortInterval(interval: Schema['LocalInterval']): string {
   return `${capitalize(formatDate(interval.date, 'short'))}, ${formatTimeRange(interval)}`;
 }
 

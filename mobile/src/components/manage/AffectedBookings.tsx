@@ -1,5 +1,5 @@
 import type { Schema } from '../../api/types';
-import { formatApartment, formatInterval } from '../../utils/manageText';
+import { formatApartment, formatShortInterval } from '../../utils/manageText';
 import { ListRow } from '../ui';
 
 /** The bookings that a block or the archiving of a room would cancel. */
@@ -8,7 +8,7 @@ export function AffectedBookings({ conflicts }: { conflicts: Schema['Conflict'][
     <ListRow
       key={conflict.start}
       icon="bookmark-remove-outline"
-      title={formatInterval(conflict)}
+      title={formatShortInterval(conflict)}
       subtitle={formatApartment(conflict.apartmentLabel)}
       divider={index > 0}
     />

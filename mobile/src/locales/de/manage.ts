@@ -227,7 +227,6 @@ export const manage = {
     approved: 'Bewilligt',
     empty: 'Keine fixen Waschzeiten',
     emptyHint: 'Wünscht eine Mietpartei jede Woche dieselbe Zeit, entscheiden Sie hier darüber.',
-    every: 'Jeden %{weekday}',
     next: 'Nächster Termin: %{date}',
     approve: 'Bewilligen',
     approvedToast: 'Bewilligt. Die Mietpartei wird informiert.',

@@ -223,7 +223,6 @@ export const manage = {
     approved: 'Approved',
     empty: 'No fixed times',
     emptyHint: 'When a tenant asks for the same time every week, you decide on it here.',
-    every: 'Every %{weekday}',
     next: 'Next on %{date}',
     approve: 'Approve',
     approvedToast: 'Approved. The tenant is told.',

@@ -228,7 +228,6 @@ export const manage = {
     approved: 'Approuvés',
     empty: 'Aucun créneau fixe',
     emptyHint: 'Quand un locataire demande la même heure chaque semaine, vous en décidez ici.',
-    every: 'Chaque %{weekday}',
     next: 'Prochaine fois : %{date}',
     approve: 'Approuver',
     approvedToast: 'Approuvé. Le locataire en est informé.',

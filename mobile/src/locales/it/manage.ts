@@ -227,7 +227,6 @@ export const manage = {
     approved: 'Approvati',
     empty: 'Nessun turno fisso',
     emptyHint: 'Quando un inquilino chiede lo stesso orario ogni settimana, Lei decide qui.',
-    every: 'Ogni %{weekday}',
     next: 'Prossima volta: %{date}',
     approve: 'Approva',
     approvedToast: 'Approvato. L’inquilino viene informato.',

@@ -17,15 +17,15 @@ import {
 import { useBlocks } from '../../hooks/useManageQueries';
 import { useManageWrite } from '../../hooks/useManageWrite';
 import { useTranslation } from '../../locales';
+import { joinLabels } from '../../schedule/labels';
 import { formatPeriod } from '../../utils/blockPeriod';
-import { joinFacts } from '../../utils/manageText';
 
 export function BlocksScreen({ navigation, route, membership }: ManageScreenProps<'ManageBlocks'>) {
   const t = useTranslation();
   const blocks = useBlocks(membership.buildingId);
   const [selectedBlock, setSelectedBlock] = useState<Schema['Block'] | null>(null);
   const remove = useManageWrite({ write: deleteBlock, onSuccess: () => setSelectedBlock(null) });
-  const describeBlock = (block: Schema['Block']) => joinFacts(formatPeriod(block), block.roomName);
+  const describeBlock = (block: Schema['Block']) => joinLabels(formatPeriod(block), block.roomName);
 
   return (
     <>
@@ -41,7 +41,7 @@ export function BlocksScreen({ navigation, route, membership }: ManageScreenProp
             action={
               <RoundButton
                 icon="trash-can-outline"
-                label={joinFacts(t('manage.blocks.remove'), formatPeriod(item))}
+                label={joinLabels(t('manage.blocks.remove'), formatPeriod(item))}
                 onPress={() => setSelectedBlock(item)}
               />
             }

@@ -3,7 +3,8 @@ import type { ManageScreenProps } from '../../components/manage/withManagerMembe
 import { EmptyState, ListScreen, StackHeader } from '../../components/ui';
 import { useBuildingFeedback } from '../../hooks/useManageQueries';
 import { useTranslation } from '../../locales';
-import { formatApartment, formatPastDate, joinFacts } from '../../utils/manageText';
+import { joinLabels } from '../../schedule/labels';
+import { formatApartment, formatPastDate } from '../../utils/manageText';
 
 export function FeedbackScreen({ membership }: ManageScreenProps<'ManageFeedback'>) {
   const t = useTranslation();
@@ -16,7 +17,7 @@ export function FeedbackScreen({ membership }: ManageScreenProps<'ManageFeedback
       renderItem={({ item, index }) => (
         <FeedbackRow
           feedback={item}
-          origin={joinFacts(
+          origin={joinLabels(
             formatApartment(item.apartmentLabel),
             item.roomName,
             formatPastDate(item.date, membership.timezone),

@@ -6,7 +6,8 @@ import type { ManageScreenProps } from '../../components/manage/withManagerMembe
 import { EmptyState, IconAvatar, ListRow, ListScreen, Sheet, StackHeader } from '../../components/ui';
 import { useMembers } from '../../hooks/useManageQueries';
 import { useTranslation } from '../../locales';
-import { formatApartment, formatMemberName, joinFacts } from '../../utils/manageText';
+import { joinLabels } from '../../schedule/labels';
+import { formatApartment, formatMemberName } from '../../utils/manageText';
 
 export function MembersScreen({ navigation, membership }: ManageScreenProps<'ManageMembers'>) {
   const t = useTranslation();
@@ -44,7 +45,7 @@ export function MembersScreen({ navigation, membership }: ManageScreenProps<'Man
                 />
               }
               title={formatMemberName(item)}
-              subtitle={joinFacts(
+              subtitle={joinLabels(
                 isManager && t('common.roles.manager'),
                 item.apartmentLabel && formatApartment(item.apartmentLabel),
               )}

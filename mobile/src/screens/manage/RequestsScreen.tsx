@@ -14,8 +14,9 @@ import {
 } from '../../components/ui';
 import { useBuildingFixedRequests } from '../../hooks/useManageQueries';
 import { useTranslation } from '../../locales';
+import { joinLabels } from '../../schedule/labels';
 import { capitalize, formatTimeRange, formatWeekday } from '../../utils/format';
-import { formatApartment, joinFacts } from '../../utils/manageText';
+import { formatApartment } from '../../utils/manageText';
 
 export function RequestsScreen({ membership }: ManageScreenProps<'ManageRequests'>) {
   const t = useTranslation();
@@ -47,8 +48,8 @@ export function RequestsScreen({ membership }: ManageScreenProps<'ManageRequests
                     tone={isPending ? 'primary' : 'neutral'}
                   />
                 }
-                title={joinFacts(capitalize(formatWeekday(item.weekday)), formatTimeRange(item))}
-                subtitle={joinFacts(
+                title={joinLabels(capitalize(formatWeekday(item.weekday)), formatTimeRange(item))}
+                subtitle={joinLabels(
                   formatApartment(item.apartmentLabel),
                   item.displayName,
                   membership.rooms.length > 1 && item.roomName,

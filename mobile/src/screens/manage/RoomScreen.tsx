@@ -6,8 +6,9 @@ import { Button, ListRow, QueryContent, Screen, SectionHeading, StackHeader } fr
 import { useBuilding } from '../../hooks/useManageQueries';
 import { useRoom } from '../../hooks/useRoom';
 import { useTranslation } from '../../locales';
+import { joinLabels } from '../../schedule/labels';
 import { getNextSetupStep } from '../../utils/buildingSetup';
-import { formatOpeningHours, joinFacts } from '../../utils/manageText';
+import { formatOpeningHours } from '../../utils/manageText';
 
 export function RoomScreen({ navigation, route: { params }, membership }: ManageScreenProps<'ManageRoom'>) {
   const t = useTranslation();
@@ -38,7 +39,7 @@ export function RoomScreen({ navigation, route: { params }, membership }: Manage
             <ListRow
               icon="clock-edit-outline"
               title={formatOpeningHours(room)}
-              subtitle={joinFacts(
+              subtitle={joinLabels(
                 t('manage.rooms.weeklyLimit', { count: room.maxPerWeek }),
                 t('manage.rooms.horizon', { count: room.horizonDays }),
               )}

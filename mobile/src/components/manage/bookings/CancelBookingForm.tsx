@@ -5,7 +5,8 @@ import { cancelManagedBooking } from '../../../api/managedBookings';
 import type { Schema } from '../../../api/types';
 import { useManageWrite } from '../../../hooks/useManageWrite';
 import { useTranslation } from '../../../locales';
-import { formatApartment, formatInterval, joinFacts } from '../../../utils/manageText';
+import { joinLabels } from '../../../schedule/labels';
+import { formatApartment, formatShortInterval } from '../../../utils/manageText';
 import { FormTextField, SheetContent, SheetDiscardGuard, WriteButton } from '../../ui';
 import { FieldStack } from '../FieldStack';
 
@@ -26,7 +27,7 @@ export function CancelBookingForm({ booking, proposedReason = '', onCancelled }:
   return (
     <SheetContent
       title={t('manage.bookings.cancelTitle')}
-      description={joinFacts(formatApartment(booking.apartmentLabel), formatInterval(booking))}
+      description={joinLabels(formatApartment(booking.apartmentLabel), formatShortInterval(booking))}
       footer={
         <WriteButton
           write={cancel}

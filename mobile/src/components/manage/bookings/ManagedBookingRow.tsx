@@ -1,7 +1,8 @@
 import type { Schema } from '../../../api/types';
 import { useTranslation } from '../../../locales';
+import { joinLabels } from '../../../schedule/labels';
 import { formatTimeRange } from '../../../utils/format';
-import { formatApartment, joinFacts } from '../../../utils/manageText';
+import { formatApartment } from '../../../utils/manageText';
 import { ListRow, StatusBadge } from '../../ui';
 
 type ManagedBookingRowProps = {
@@ -16,7 +17,7 @@ export function ManagedBookingRow({ booking, showsRoom, divider, onPress }: Mana
   const t = useTranslation();
   const isCheckedIn = booking.status === 'checked_in';
   const title = formatTimeRange(booking);
-  const subtitle = joinFacts(
+  const subtitle = joinLabels(
     formatApartment(booking.apartmentLabel),
     booking.displayName,
     showsRoom && booking.roomName,
@@ -32,7 +33,7 @@ export function ManagedBookingRow({ booking, showsRoom, divider, onPress }: Mana
           <StatusBadge label={badgeLabel} tone={isCheckedIn ? 'primary' : 'neutral'} />
         )
       }
-      accessibilityLabel={joinFacts(title, subtitle, badgeLabel)}
+      accessibilityLabel={joinLabels(title, subtitle, badgeLabel)}
       chevron={!isCheckedIn}
       divider={divider}
       onPress={isCheckedIn ? undefined : onPress}

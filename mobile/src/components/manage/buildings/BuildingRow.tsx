@@ -2,9 +2,9 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Schema } from '../../../api/types';
 import { useTranslation } from '../../../locales';
+import { joinLabels } from '../../../schedule/labels';
 import { spacing } from '../../../theme';
 import { getNextSetupStep } from '../../../utils/buildingSetup';
-import { joinFacts } from '../../../utils/manageText';
 import { IconAvatar, ListRow, StatusBadge } from '../../ui';
 import { countTasks, TASK_TYPES, TASKS } from './TaskCounts';
 
@@ -18,7 +18,7 @@ export function BuildingRow({ building, divider, onPress }: BuildingRowProps) {
   const { width, fontScale } = useWindowDimensions();
   const subtitle = getNextSetupStep(building)
     ? t('manage.setup.unfinished')
-    : joinFacts(
+    : joinLabels(
         t('manage.buildings.roomCount', { count: building.roomCount }),
         t('manage.buildings.apartmentCount', { count: building.apartmentCount }),
       );
@@ -41,7 +41,7 @@ export function BuildingRow({ building, divider, onPress }: BuildingRowProps) {
           </View>
         )
       }
-      accessibilityLabel={joinFacts(building.name, subtitle, ...badges.map(({ label }) => label))}
+      accessibilityLabel={joinLabels(building.name, subtitle, ...badges.map(({ label }) => label))}
       chevron
       divider={divider}
       onPress={onPress}

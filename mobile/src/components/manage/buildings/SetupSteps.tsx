@@ -2,9 +2,9 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Schema } from '../../../api/types';
 import { useTranslation } from '../../../locales';
+import { joinLabels } from '../../../schedule/labels';
 import { spacing } from '../../../theme';
 import { getNextSetupStep, isStepDone, SETUP_STEPS, type SetupStep } from '../../../utils/buildingSetup';
-import { joinFacts } from '../../../utils/manageText';
 import { AppText, Button, CountdownDial, IconAvatar, ListRow, type IconName } from '../../ui';
 
 const STEP_ICONS: Record<SetupStep, IconName> = {
@@ -52,7 +52,7 @@ export function SetupSteps({ building, onSelect }: SetupStepsProps) {
         key={step}
         title={title}
         subtitle={subtitle}
-        accessibilityLabel={joinFacts(String(index + 1), title, subtitle)}
+        accessibilityLabel={joinLabels(String(index + 1), title, subtitle)}
         leading={
           <IconAvatar
             icon={isDone ? 'check' : STEP_ICONS[step]}

@@ -5,7 +5,8 @@ import type { Schema } from '../../../api/types';
 import { useIsOnline } from '../../../context/networkStore';
 import { useManageWrite } from '../../../hooks/useManageWrite';
 import { useTranslation } from '../../../locales';
-import { formatApartment, formatPastDate, joinFacts } from '../../../utils/manageText';
+import { joinLabels } from '../../../schedule/labels';
+import { formatApartment, formatPastDate } from '../../../utils/manageText';
 import { FaultPhoto } from '../../problems/FaultPhoto';
 import { FaultStatusBadge } from '../../problems/FaultStatusBadge';
 import { SheetContent, showToast, WriteButton } from '../../ui';
@@ -32,9 +33,9 @@ export function FaultDetails({ report, timezone, onClose }: FaultDetailsProps) {
 
   return (
     <SheetContent
-      overline={joinFacts(report.applianceName, report.roomName)}
+      overline={joinLabels(report.applianceName, report.roomName)}
       title={t(`common.faultCategories.${report.category}`)}
-      description={joinFacts(formatApartment(report.apartmentLabel), formatPastDate(report.date, timezone))}
+      description={joinLabels(formatApartment(report.apartmentLabel), formatPastDate(report.date, timezone))}
       footer={
         report.status !== 'resolved' && (
           <>

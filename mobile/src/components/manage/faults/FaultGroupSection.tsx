@@ -4,9 +4,9 @@ import { resolveApplianceFaults } from '../../../api/managedFaults';
 import type { Schema } from '../../../api/types';
 import { useManageWrite } from '../../../hooks/useManageWrite';
 import { useTranslation } from '../../../locales';
+import { joinLabels } from '../../../schedule/labels';
 import { spacing } from '../../../theme';
 import type { FaultGroup } from '../../../utils/faultGroups';
-import { joinFacts } from '../../../utils/manageText';
 import { APPLIANCE_ICONS, AppText, IconAvatar, showToast, WriteButton } from '../../ui';
 import { FaultRow } from './FaultRow';
 
@@ -37,7 +37,7 @@ export function FaultGroupSection({ group: { reports }, timezone, onSelect }: Fa
             {name}
           </AppText>
           <AppText variant="secondary" color="onSurfaceVariant">
-            {joinFacts(
+            {joinLabels(
               applianceId ? roomName : t('problems.room'),
               t('manage.faults.reportCount', { count }),
             )}
@@ -61,7 +61,7 @@ export function FaultGroupSection({ group: { reports }, timezone, onSelect }: Fa
           compact
           icon="check-all"
           label={resolveLabel}
-          accessibilityLabel={joinFacts(resolveLabel, name)}
+          accessibilityLabel={joinLabels(resolveLabel, name)}
           onPress={() => resolveAll.submit(applianceId)}
         />
       )}

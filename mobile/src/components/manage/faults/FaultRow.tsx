@@ -1,6 +1,7 @@
 import type { Schema } from '../../../api/types';
 import { useTranslation } from '../../../locales';
-import { formatApartment, formatPastDate, joinFacts } from '../../../utils/manageText';
+import { joinLabels } from '../../../schedule/labels';
+import { formatApartment, formatPastDate } from '../../../utils/manageText';
 import { FaultStatusBadge } from '../../problems/FaultStatusBadge';
 import { Icon, ListRow } from '../../ui';
 
@@ -15,7 +16,7 @@ type FaultRowProps = {
 export function FaultRow({ report, title, timezone, divider, onPress }: FaultRowProps) {
   const t = useTranslation();
   const hasPhoto = report.photoUrl !== undefined;
-  const subtitle = joinFacts(formatApartment(report.apartmentLabel), formatPastDate(report.date, timezone));
+  const subtitle = joinLabels(formatApartment(report.apartmentLabel), formatPastDate(report.date, timezone));
   return (
     <ListRow
       title={title}
@@ -26,7 +27,7 @@ export function FaultRow({ report, title, timezone, divider, onPress }: FaultRow
           <FaultStatusBadge status={report.status} />
         </>
       }
-      accessibilityLabel={joinFacts(
+      accessibilityLabel={joinLabels(
         title,
         subtitle,
         hasPhoto && t('problems.photo.added'),

@@ -1,7 +1,7 @@
 import type { Schema } from '../../../api/types';
 import { useTranslation } from '../../../locales';
+import { joinLabels } from '../../../schedule/labels';
 import { capitalize } from '../../../utils/format';
-import { joinFacts } from '../../../utils/manageText';
 import { ListRow, StatusBadge } from '../../ui';
 
 /** A rating up to this value gets the warning tone. */
@@ -19,7 +19,7 @@ export function FeedbackRow({ feedback, origin, ...rowProps }: FeedbackRowProps)
   const t = useTranslation();
   const { rating, comment, roomClean, machinesEmptied } = feedback;
   const title = comment || t('manage.feedback.noComment');
-  const omissions = joinFacts(
+  const omissions = joinLabels(
     !roomClean && t('manage.feedback.roomNotClean'),
     !machinesEmptied && t('manage.feedback.machinesNotEmptied'),
   );
@@ -36,7 +36,7 @@ export function FeedbackRow({ feedback, origin, ...rowProps }: FeedbackRowProps)
       title={title}
       titleColor={comment ? 'onSurface' : 'onSurfaceVariant'}
       subtitle={omissions ? `${origin}\n${capitalize(omissions)}` : origin}
-      accessibilityLabel={joinFacts(t('manage.feedback.rating', { rating }), title, origin, omissions)}
+      accessibilityLabel={joinLabels(t('manage.feedback.rating', { rating }), title, origin, omissions)}
     />
   );
 }

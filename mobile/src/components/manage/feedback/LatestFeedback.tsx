@@ -3,7 +3,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useLatestFeedback } from '../../../hooks/useManageQueries';
 import { useMemberships } from '../../../hooks/useMe';
 import { useTranslation } from '../../../locales';
-import { formatPastDate, joinFacts } from '../../../utils/manageText';
+import { joinLabels } from '../../../schedule/labels';
+import { formatPastDate } from '../../../utils/manageText';
 import { SectionHeading } from '../../ui';
 import { FeedbackRow } from './FeedbackRow';
 
@@ -25,7 +26,7 @@ export function LatestFeedback() {
           <FeedbackRow
             key={feedback.id}
             feedback={feedback}
-            origin={joinFacts(feedback.buildingName, timezone && formatPastDate(feedback.date, timezone))}
+            origin={joinLabels(feedback.buildingName, timezone && formatPastDate(feedback.date, timezone))}
             divider={index > 0}
             onPress={() => navigation.navigate('ManageFeedback', { buildingId })}
           />

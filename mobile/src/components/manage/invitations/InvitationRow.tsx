@@ -1,7 +1,7 @@
 import type { Schema } from '../../../api/types';
 import { useTranslation } from '../../../locales';
+import { joinLabels } from '../../../schedule/labels';
 import { formatExpiry, formatInvitationCode, formatRemainingUses } from '../../../utils/invitationText';
-import { joinFacts } from '../../../utils/manageText';
 import { IconAvatar, ListRow, StatusBadge } from '../../ui';
 
 type InvitationRowProps = {
@@ -24,7 +24,7 @@ export function InvitationRow({ invitation, timezone, divider, onPress }: Invita
       <ListRow
         leading={<IconAvatar icon={icon} tone="primary" />}
         title={code}
-        subtitle={`${joinFacts(roleName, formatRemainingUses(invitation))}\n${expiry}`}
+        subtitle={`${joinLabels(roleName, formatRemainingUses(invitation))}\n${expiry}`}
         chevron
         divider={divider}
         onPress={onPress}
@@ -33,7 +33,7 @@ export function InvitationRow({ invitation, timezone, divider, onPress }: Invita
   }
 
   const statusLabel = t(`manage.invitations.statuses.${status}`);
-  const subtitle = joinFacts(
+  const subtitle = joinLabels(
     roleName,
     t('manage.invitations.usedCount', { usedCount: invitation.usedCount }),
   );
@@ -44,7 +44,7 @@ export function InvitationRow({ invitation, timezone, divider, onPress }: Invita
       titleColor="onSurfaceVariant"
       subtitle={subtitle}
       trailing={<StatusBadge label={statusLabel} tone="neutral" />}
-      accessibilityLabel={joinFacts(code, subtitle, statusLabel)}
+      accessibilityLabel={joinLabels(code, subtitle, statusLabel)}
       divider={divider}
     />
   );

@@ -3,7 +3,8 @@ import { useState } from 'react';
 
 import type { Schema } from '../../../api/types';
 import { useTranslation } from '../../../locales';
-import { formatApartment, formatInterval, joinFacts } from '../../../utils/manageText';
+import { joinLabels } from '../../../schedule/labels';
+import { formatApartment, formatShortInterval } from '../../../utils/manageText';
 import { Button, ListRow, Sheet } from '../../ui';
 import { CancelBookingForm } from '../bookings/CancelBookingForm';
 import { EndFixedTimeAction } from './EndFixedTimeAction';
@@ -21,7 +22,7 @@ function ConflictAction({ conflict, buildingId, onResolved }: ConflictProps) {
       variant: 'tonal',
       compact: true,
       label,
-      accessibilityLabel: joinFacts(label, formatInterval(conflict)),
+      accessibilityLabel: joinLabels(label, formatShortInterval(conflict)),
     }) as const;
 
   if (type === 'weekly_limit') {
@@ -63,8 +64,8 @@ export function ConflictRow({ divider, ...props }: ConflictProps & { divider: bo
   const cause = conflict.bookingStatus === 'checked_in' ? 'checked_in' : conflict.type;
   return (
     <ListRow
-      title={formatInterval(conflict)}
-      subtitle={joinFacts(formatApartment(conflict.apartmentLabel), t(`manage.requests.causes.${cause}`))}
+      title={formatShortInterval(conflict)}
+      subtitle={joinLabels(formatApartment(conflict.apartmentLabel), t(`manage.requests.causes.${cause}`))}
       action={<ConflictAction {...props} />}
       divider={divider}
     />

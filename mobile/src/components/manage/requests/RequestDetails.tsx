@@ -5,8 +5,9 @@ import { approveFixedRequest, rejectFixedRequest } from '../../../api/managedFix
 import type { Schema } from '../../../api/types';
 import { useConflictWrite } from '../../../hooks/useManageWrite';
 import { useTranslation } from '../../../locales';
-import { formatDate, formatTimeRange, formatWeekday } from '../../../utils/format';
-import { formatApartment, joinFacts } from '../../../utils/manageText';
+import { formatRecurrence, joinLabels } from '../../../schedule/labels';
+import { formatDate, formatTimeRange } from '../../../utils/format';
+import { formatApartment } from '../../../utils/manageText';
 import { Notice, SheetContent, showToast, WriteButton } from '../../ui';
 import { ConfirmedAction } from '../ConfirmedAction';
 import { FieldStack } from '../FieldStack';
@@ -51,10 +52,10 @@ export function RequestDetails({ request, onClose }: RequestDetailsProps) {
 
   return (
     <SheetContent
-      overline={t('manage.requests.every', { weekday: formatWeekday(request.weekday) })}
+      overline={formatRecurrence(request.weekday)}
       title={formatTimeRange(request)}
       titleVariant="display"
-      description={joinFacts(formatApartment(apartmentLabel), request.displayName, request.roomName)}
+      description={joinLabels(formatApartment(apartmentLabel), request.displayName, request.roomName)}
       footer={
         request.status === 'pending' ? (
           decisionButtons

@@ -2,8 +2,8 @@ import { useState } from 'react';
 
 import type { Appliance, Room } from '../../../api/types';
 import { useTranslation } from '../../../locales';
+import { joinLabels } from '../../../schedule/labels';
 import { formatDuration } from '../../../utils/format';
-import { joinFacts } from '../../../utils/manageText';
 import { APPLIANCE_ICONS, IconAvatar, ListRow, SectionHeading } from '../../ui';
 import { ApplianceSheet } from './ApplianceSheet';
 
@@ -23,7 +23,7 @@ export function AppliancesSection({ room }: { room: Room }) {
               <IconAvatar icon={APPLIANCE_ICONS[appliance.type]} tone={isFaulty ? 'warning' : 'neutral'} />
             }
             title={appliance.name}
-            subtitle={joinFacts(
+            subtitle={joinLabels(
               isFaulty && t('manage.appliances.faulty'),
               t('manage.appliances.timer', { duration: formatDuration(appliance.defaultTimerMin) }),
             )}
