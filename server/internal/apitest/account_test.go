@@ -27,7 +27,7 @@ func newFixtureWithHistory(t *testing.T) *laundryFixture {
 	f.tenant.Post("/bookings/"+f.createBooking(f.tenant, mondayMorning).ID.String()+"/checkout", checkOut).RequireStatus(http.StatusOK)
 	f.createFixedTime(f.tenant)
 	f.createBooking(f.neighbour, tuesdayMorning)
-	f.createWaitAlert(f.tenant, tuesdayMorning)
+	f.createTuesdayWaitAlert(f.tenant)
 	f.reportWasher(f.tenant, newSmallJPEG(t))
 	f.tenant.Post("/support", api.SupportMessageInput{Text: "Where is the key?"}).RequireStatus(http.StatusCreated)
 	return f

@@ -56,8 +56,8 @@ func (f *laundryFixture) createBooking(user *testkit.User, zurichStart string) a
 	return testkit.Decode[api.Booking](user.Post("/bookings", f.newSlotInput(zurichStart)), http.StatusCreated)
 }
 
-func (f *laundryFixture) createWaitAlert(user *testkit.User, zurichStart string) api.WaitAlert {
-	return testkit.Decode[api.WaitAlert](user.Post("/wait-alerts", f.newSlotInput(zurichStart)), http.StatusCreated)
+func (f *laundryFixture) createTuesdayWaitAlert(user *testkit.User) api.WaitAlert {
+	return testkit.Decode[api.WaitAlert](user.Post("/wait-alerts", f.newSlotInput(tuesdayMorning)), http.StatusCreated)
 }
 
 func (f *laundryFixture) newFixedRequestInput() api.FixedRequestInput {

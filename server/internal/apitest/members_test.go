@@ -19,7 +19,7 @@ const (
 )
 
 // forEachDeparture runs test once for each way in which the tenant's membership can end.
-func forEachDeparture(t *testing.T, test func(t *testing.T, f *laundryFixture, depart func())) {
+func forEachDeparture(t *testing.T, test func(f *laundryFixture, depart func())) {
 	t.Helper()
 	departures := map[string]func(*laundryFixture) testkit.Response{
 		"leaving": func(f *laundryFixture) testkit.Response { return f.tenant.Post(f.getBuildingPath("/leave"), nil) },
@@ -32,7 +32,7 @@ func forEachDeparture(t *testing.T, test func(t *testing.T, f *laundryFixture, d
 		t.Run(name, func(t *testing.T) {
 			t.Parallel()
 			f := newLaundryFixture(t)
-			test(t, f, func() { send(f).RequireStatus(http.StatusNoContent) })
+			test(f, func() { send(f).RequireStatus(http.StatusNoContent) })
 		})
 	}
 }
@@ -78,61 +78,61 @@ func TestManagerCanBookOnceTheyHaveAnApartment(t *testing.T) {
 
 func TestDepartureRemovesTheMemberFromTheList(t *testing.T) {
 	t.Parallel()
-	forEachDeparture(t, func(t *testing.T, f *laundryFixture, depart func()) {
+	forEachDeparture(t, func(f *laundryFixture, depart func()) {
 		depart()
 
-		assert.Equal(t, []string{"", "3B"}, collectPagedField(f.manager, f.getBuildingPath("/members"), "apartmentLabel"))
+		assert.Equal(f.t, []string{"", "3B"}, collectPagedField(f.manager, f.getBuildingPath("/members"), "apartmentLabel"))
 	})
 }
 
 func TestDepartureFreesUpcomingBookingsAndNotifiesWaiters(t *testing.T) {
 	t.Parallel()
-	forEachDeparture(t, func(t *testing.T, f *laundryFixture, depart func()) {
+	forEachDeparture(t, func(f *laundryFixture, depart func()) {
 		f.createBooking(f.tenant, tuesdayMorning)
-		f.createWaitAlert(f.neighbour, tuesdayMorning)
+		f.createTuesdayWaitAlert(f.neighbour)
 
 		depart()
 
-		assert.Equal(t, api.SlotStateFree, f.getSlotState(tuesdayMorning))
+		assert.Equal(f.t, api.SlotStateFree, f.getSlotState(tuesdayMorning))
 		pushes := f.dispatchPushes(f.neighbour.ID)
-		require.Len(t, pushes, 1)
-		assert.Equal(t, api.NotificationTypeSlotFreed, pushes[0].Type)
+		require.Len(f.t, pushes, 1)
+		assert.Equal(f.t, api.NotificationTypeSlotFreed, pushes[0].Type)
 	})
 }
 
 func TestDepartureCompletesACheckedInBooking(t *testing.T) {
 	t.Parallel()
-	forEachDeparture(t, func(t *testing.T, f *laundryFixture, depart func()) {
+	forEachDeparture(t, func(f *laundryFixture, depart func()) {
 		f.Clock.Set(testkit.ParseZurichTime("2027-02-01 08:10"))
 		booking := f.createBooking(f.tenant, mondayMorning)
 
 		depart()
 
-		assert.Equal(t, 1, f.CountRows("bookings WHERE id = $1 AND status = 'completed'", booking.ID))
+		assert.Equal(f.t, 1, f.CountRows("bookings WHERE id = $1 AND status = 'completed'", booking.ID))
 	})
 }
 
 func TestDepartureEndsFixedTimes(t *testing.T) {
 	t.Parallel()
-	forEachDeparture(t, func(t *testing.T, f *laundryFixture, depart func()) {
+	forEachDeparture(t, func(f *laundryFixture, depart func()) {
 		f.createFixedTime(f.tenant)
 
 		depart()
 
-		assert.Equal(t, api.SlotStateFree, f.getSlotState(fridayMorning))
-		assert.Zero(t, f.CountRows("fixed_requests WHERE status <> 'ended'"))
+		assert.Equal(f.t, api.SlotStateFree, f.getSlotState(fridayMorning))
+		assert.Zero(f.t, f.CountRows("fixed_requests WHERE status <> 'ended'"))
 	})
 }
 
 func TestDepartureDropsWaitAlerts(t *testing.T) {
 	t.Parallel()
-	forEachDeparture(t, func(t *testing.T, f *laundryFixture, depart func()) {
+	forEachDeparture(t, func(f *laundryFixture, depart func()) {
 		f.createBooking(f.neighbour, tuesdayMorning)
-		f.createWaitAlert(f.tenant, tuesdayMorning)
+		f.createTuesdayWaitAlert(f.tenant)
 
 		depart()
 
-		assert.Equal(t, new(1), f.createWaitAlert(f.building.AddTenant("1A"), tuesdayMorning).Position)
+		assert.Equal(f.t, new(1), f.createTuesdayWaitAlert(f.building.AddTenant("1A")).Position)
 	})
 }
 

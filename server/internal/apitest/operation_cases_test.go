@@ -131,7 +131,7 @@ func createNoShowID(f *laundryFixture) uuid.UUID {
 
 func createWaitAlertID(f *laundryFixture) uuid.UUID {
 	f.createBooking(f.neighbour, tuesdayMorning)
-	return f.createWaitAlert(f.tenant, tuesdayMorning).ID
+	return f.createTuesdayWaitAlert(f.tenant).ID
 }
 
 func createBlockID(f *laundryFixture) uuid.UUID {

@@ -15,7 +15,7 @@ func TestCleanParagraphsKeepsLineFeedsAndDropsOtherControlCharacters(t *testing.
 }
 
 func TestComparisonKeyIgnoresCaseSpaceAndUnicodeForm(t *testing.T) {
-	for typed, clean := range map[string]string{" 3 B": "3b", "３Ｂ": "3b", "3\u200bB": "3b", "E\u0301TAGE": "étage", "Straße": "strasse"} {
+	for typed, clean := range map[string]string{"3 B": "3b", "３Ｂ": "3b", "3\u200bB": "3b", "E\u0301TAGE": "étage", "Straße": "strasse"} {
 		assert.Equal(t, ToComparisonKey(clean), ToComparisonKey(typed), typed)
 	}
 }
