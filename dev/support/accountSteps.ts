@@ -1,4 +1,4 @@
-import { expect, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 
 import type { Translate } from '../../mobile/src/locales/catalog';
 import type { Schemas } from '../src/apiClient';
@@ -48,4 +48,26 @@ export async function sendFaultReport(
   await page.getByRole('radio', { name: t(`common.faultCategories.${category}`), exact: true }).click();
   await page.getByRole('button', { name: t('problems.send') }).click();
   await page.getByRole('button', { name: t('common.done') }).click();
+}
+
+/** Finds the button or row whose label starts with `title`; a row's label goes on with its subtitle and value. */
+export function getButton(page: Page, title: string): Locator {
+  return page.locator(`[role="button"][aria-label^=${JSON.stringify(title)}]:not([aria-hidden="true"] *)`);
+}
+
+export function openTab(page: Page, t: Translate, tab: 'Bookings' | 'Help' | 'Settings'): Promise<void> {
+  return page.getByRole('tab', { name: t(`common.tabs.${tab}`) }).click();
+}
+
+/** Presses the Settings row of `action`, then the button of the sheet that asks for confirmation. */
+export async function confirmAccountAction(page: Page, t: Translate, action: 'signOut' | 'deleteAccount') {
+  await getButton(page, t(`settings.${action}.action`)).click();
+  await expect(page.getByRole('heading', { name: t(`settings.${action}.title`) })).toBeVisible();
+  await getButton(page, t(`settings.${action}.action`)).click();
+}
+
+export async function choosePhoto(page: Page, buttonLabel: string, buffer: Buffer): Promise<void> {
+  const chooser = page.waitForEvent('filechooser');
+  await getButton(page, buttonLabel).click();
+  await (await chooser).setFiles({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer });
 }
