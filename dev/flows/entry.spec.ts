@@ -17,7 +17,7 @@ test('acceptance check 1: a new user with a tenant code lands on Schedule, with 
   );
   await expect(page.getByText('Lindenstrasse 12').first()).toBeVisible();
   await openTab(page, t, 'Bookings');
-  await expect(page.getByText(t('bookings.upcoming.emptyTitle'))).toBeVisible();
+  await expect(page.getByText(t('bookings.empty.upcomingTitle'))).toBeVisible();
 });
 
 test('acceptance check 2: an expired code shows "Code expired" and creates no membership', async ({

@@ -15,6 +15,7 @@ export function LanguagePicker() {
           key={language}
           label={LANGUAGE_NAMES[language]}
           selected={language === currentLanguage}
+          subtle
           onPress={() => selectLanguage(language)}
           style={styles.chip}
         />
