@@ -54,6 +54,7 @@ export function useFaultReportForm(roomId: string, applianceId: string | undefin
   return {
     form,
     isSent,
+    hasFieldErrors: Object.keys(form.formState.errors).length > 0,
     write: { isPending, error: isPhotoError(error) ? null : error },
     submitForm: () => void form.handleSubmit(submitReport)(),
   };

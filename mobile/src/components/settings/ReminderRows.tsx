@@ -1,9 +1,11 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import type { User } from '../../api/types';
 import { useIsOnline } from '../../context/networkStore';
 import { useUpdateMe } from '../../hooks/useMe';
 import { useTranslation } from '../../locales';
+import { spacing } from '../../theme';
 import { formatAlarmLead } from '../../timers/sessionFormat';
 import { describeError } from '../../utils/describeError';
 import { formatDuration } from '../../utils/format';
@@ -57,12 +59,17 @@ export function ReminderRows({ user }: { user: User }) {
       <SwitchRow
         icon="email-outline"
         title={t('settings.reminders.title')}
-        subtitle={t(isOnline ? 'settings.reminders.delivery' : 'common.offline.writeDisabled')}
+        subtitle={t('settings.reminders.delivery')}
         checked={isReminderOn}
         disabled={!isOnline}
         onChange={switchReminders}
       />
-      {update.error && <Notice tone="error" message={describeError(update.error)} />}
+      {!isOnline && (
+        <Notice tone="neutral" message={t('common.offline.writeDisabled')} style={styles.notice} />
+      )}
+      {isOnline && update.error && (
+        <Notice tone="error" message={describeError(update.error)} style={styles.notice} />
+      )}
       {isReminderOn && (
         <SheetRow
           icon="clock-outline"
@@ -77,3 +84,5 @@ export function ReminderRows({ user }: { user: User }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({ notice: { marginBottom: spacing.sm } });

@@ -47,4 +47,5 @@ export const problems = {
     dirty: 'verschmutzt',
     other: 'anderes Problem',
   },
+  checkFields: 'Prüfen Sie oben die markierten Felder.',
 };

@@ -94,8 +94,8 @@ export const settings = {
         text: 'Die Zeit, Ihre Notiz und der Entscheid.',
       },
       bookings: {
-        title: 'Reservationen und Rückmeldungen',
-        text: 'Ein- und Auschecken, verpasste und stornierte Waschzeiten sowie Bewertung, Häkchen und Kommentar.',
+        title: 'Aktuelle Reservationen und Rückmeldungen',
+        text: 'Ihre kommenden Waschzeiten, ob Sie eingecheckt sind, und Ihre Angaben beim Auschecken.',
       },
       reports: {
         title: 'Problemmeldungen',
@@ -103,7 +103,7 @@ export const settings = {
       },
       support: {
         title: 'Nachrichten an den Support',
-        text: 'Sie gehen mit Ihrer Adresse per E-Mail an den Support, damit Sie Antwort erhalten.',
+        text: 'Sie gehen mit Ihrem Namen und Ihrer Adresse per E-Mail an den Support, damit Sie Antwort erhalten.',
       },
       email: {
         title: 'E-Mail-Adresse',
@@ -120,6 +120,10 @@ export const settings = {
       phone: {
         title: 'Timer und Wecker',
         text: 'Sie bleiben auf diesem Telefon, mit einer Offline-Kopie der angesehenen Daten, bis Sie sich abmelden.',
+      },
+      history: {
+        title: 'Frühere Reservationen',
+        text: 'Wann Sie reserviert, ein- und ausgecheckt haben, und welche Waschzeiten verpasst oder storniert wurden.',
       },
     },
     deletionTitle: 'Wenn Sie Ihr Konto löschen',

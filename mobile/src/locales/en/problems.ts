@@ -47,4 +47,5 @@ export const problems = {
     dirty: 'dirty',
     other: 'other problem',
   },
+  checkFields: 'Check the marked fields above.',
 };

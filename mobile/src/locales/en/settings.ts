@@ -94,8 +94,8 @@ export const settings = {
         text: 'The time, your note and the decision.',
       },
       bookings: {
-        title: 'Booking history and feedback',
-        text: 'Check-ins, check-outs, missed and cancelled slots, and your rating, ticks and comment.',
+        title: 'Current bookings and feedback',
+        text: 'Your upcoming slots, whether you are checked in, and what you enter at check-out.',
       },
       reports: {
         title: 'Problem reports',
@@ -103,7 +103,7 @@ export const settings = {
       },
       support: {
         title: 'Messages to support',
-        text: 'They are emailed to support with your address, so that you get an answer.',
+        text: 'They are emailed to support with your name and address, so that you get an answer.',
       },
       email: {
         title: 'Email address',
@@ -120,6 +120,10 @@ export const settings = {
       phone: {
         title: 'Timers and alarms',
         text: 'They stay on this phone, with an offline copy of what you have seen, until you sign out.',
+      },
+      history: {
+        title: 'Booking history',
+        text: 'When you booked, checked in and checked out, and which slots were missed or cancelled.',
       },
     },
     deletionTitle: 'If you delete your account',

@@ -94,8 +94,8 @@ export const settings = {
         text: 'L’horaire, votre remarque et la décision.',
       },
       bookings: {
-        title: 'Réservations et avis',
-        text: 'Arrivées, départs, créneaux manqués ou annulés, ainsi que votre note, vos coches et votre commentaire.',
+        title: 'Réservations en cours et avis',
+        text: 'Vos prochains créneaux, votre enregistrement et ce que vous indiquez en partant.',
       },
       reports: {
         title: 'Signalements',
@@ -103,7 +103,7 @@ export const settings = {
       },
       support: {
         title: 'Messages au support',
-        text: 'Ils sont envoyés par e-mail avec votre adresse, pour que l’on puisse vous répondre.',
+        text: 'Ils sont envoyés par e-mail avec votre nom et votre adresse, pour que l’on puisse vous répondre.',
       },
       email: {
         title: 'Adresse e-mail',
@@ -120,6 +120,10 @@ export const settings = {
       phone: {
         title: 'Minuteurs et alarmes',
         text: 'Ils restent sur ce téléphone, avec une copie hors ligne de ce que vous avez consulté, jusqu’à votre déconnexion.',
+      },
+      history: {
+        title: 'Réservations passées',
+        text: 'Les heures de réservation, d’arrivée et de départ, et les créneaux manqués ou annulés.',
       },
     },
     deletionTitle: 'Si vous supprimez votre compte',

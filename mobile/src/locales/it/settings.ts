@@ -94,8 +94,8 @@ export const settings = {
         text: 'L’orario, la Sua nota e la decisione.',
       },
       bookings: {
-        title: 'Prenotazioni e valutazioni',
-        text: 'Check-in, check-out, turni mancati o annullati, con voto, spunte e commento.',
+        title: 'Prenotazioni attuali e valutazioni',
+        text: 'I Suoi prossimi turni, se ha fatto il check-in e ciò che indica al check-out.',
       },
       reports: {
         title: 'Segnalazioni',
@@ -103,7 +103,7 @@ export const settings = {
       },
       support: {
         title: 'Messaggi al supporto',
-        text: 'Sono inviati per e-mail con il Suo indirizzo, per poterle rispondere.',
+        text: 'Sono inviati per e-mail con il Suo nome e indirizzo, per poterle rispondere.',
       },
       email: {
         title: 'Indirizzo e-mail',
@@ -120,6 +120,10 @@ export const settings = {
       phone: {
         title: 'Timer e sveglie',
         text: 'Restano su questo telefono, con una copia offline di ciò che ha consultato, finché non esce.',
+      },
+      history: {
+        title: 'Prenotazioni passate',
+        text: 'Gli orari di prenotazione, check-in e check-out e i turni mancati o annullati.',
       },
     },
     deletionTitle: 'Se elimina l’account',

@@ -30,6 +30,7 @@ export function SignInCodeScreen({ route }: RootScreenProps<'SignInCode'>) {
       <CodeField
         format={SIGN_IN_CODE}
         label={t('entry.code.label')}
+        placeholder="•••• ••••"
         hint={t('entry.code.hint')}
         value={signIn.code}
         error={signIn.fieldError}

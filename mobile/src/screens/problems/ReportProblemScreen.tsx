@@ -26,7 +26,7 @@ export function ReportProblemScreen({ navigation, route }: RootScreenProps<'Repo
   const { roomId, applianceId } = route.params;
   const room = useRoom(roomId);
   const reports = usePagedQuery(['faults', 'own'], listOwnFaults);
-  const { form, isSent, write, submitForm } = useFaultReportForm(roomId, applianceId);
+  const { form, isSent, hasFieldErrors, write, submitForm } = useFaultReportForm(roomId, applianceId);
   const [openReportId, setOpenReportId] = useState<string | null>(null);
 
   const formContent = isSent ? (
@@ -39,7 +39,17 @@ export function ReportProblemScreen({ navigation, route }: RootScreenProps<'Repo
   const footer = isSent ? (
     <Button label={t('common.done')} onPress={() => navigation.goBack()} />
   ) : (
-    room.data && <WriteButton label={t('problems.send')} write={write} onPress={submitForm} />
+    room.data && (
+      <>
+        {/* On a small phone the field with the error can be scrolled out of view. */}
+        {hasFieldErrors && (
+          <AppText variant="secondary" color="error" centered>
+            {t('problems.checkFields')}
+          </AppText>
+        )}
+        <WriteButton label={t('problems.send')} write={write} onPress={submitForm} />
+      </>
+    )
   );
 
   return (
@@ -64,7 +74,12 @@ export function ReportProblemScreen({ navigation, route }: RootScreenProps<'Repo
         }
         keyExtractor={({ id }) => id}
         renderItem={({ item, index }) => (
-          <FaultReportRow report={item} divider={index > 0} onPress={() => setOpenReportId(item.id)} />
+          <FaultReportRow
+            report={item}
+            currentRoomId={roomId}
+            divider={index > 0}
+            onPress={() => setOpenReportId(item.id)}
+          />
         )}
       />
       <FaultReportSheet

@@ -76,7 +76,7 @@ describe('reminders', () => {
     await act(checkConnection);
 
     expect(getReminderSwitch()).toBeDisabled();
-    expect(getReminderSwitch()).toHaveAccessibleName(/once you are back online/);
+    expect(screen.getByText(/once you are back online/)).toBeOnTheScreen();
   });
 
   test('a saved lead time shows in the list', async () => {

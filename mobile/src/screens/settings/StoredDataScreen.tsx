@@ -26,6 +26,7 @@ const SECTIONS = [
     audience: 'nobody',
     items: [
       { name: 'email', icon: 'email-outline' },
+      { name: 'history', icon: 'history' },
       { name: 'preferences', icon: 'cog-outline' },
       { name: 'access', icon: 'key-outline' },
       { name: 'phone', icon: 'cellphone' },
