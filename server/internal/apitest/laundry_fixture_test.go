@@ -19,8 +19,7 @@ import (
 	"oblo/internal/transaction"
 )
 
-// laundryFixture is a building with a room, a washer and two tenants, for the tests of faults,
-// notifications and sockets.
+// laundryFixture is a building with a room, a washer and two tenants.
 type laundryFixture struct {
 	*testkit.Server
 	t         *testing.T
@@ -34,14 +33,7 @@ type laundryFixture struct {
 
 func newLaundryFixture(t *testing.T, options ...func(*app.Dependencies)) *laundryFixture {
 	t.Helper()
-	server := testkit.NewServer(t, options...)
-	building := server.CreateBuilding()
-	room := building.AddRoom()
-	return &laundryFixture{
-		Server: server, t: t, building: building, room: room,
-		washer:  building.AddAppliance(room.ID, "Washer 1", api.ApplianceTypeWasher),
-		manager: building.Manager, tenant: building.AddTenant("2A"), neighbour: building.AddTenant("3B"),
-	}
+	return addLaundryFixture(t, testkit.NewServer(t, options...))
 }
 
 // newFaultFields returns the form of a report that the washer is not working, with overrides applied.

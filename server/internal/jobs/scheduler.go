@@ -38,6 +38,11 @@ func NewScheduler(jobs []Job, dispatcher Dispatcher, logger *slog.Logger) *Sched
 	return &Scheduler{jobs: jobs, dispatcher: dispatcher, logger: logger}
 }
 
+// ListJobs returns the jobs in the order in which RunOnce runs them.
+func (s *Scheduler) ListJobs() []Job {
+	return s.jobs
+}
+
 // Run runs each job at its interval until ctx ends, and then waits for the runs in progress.
 func (s *Scheduler) Run(ctx context.Context) {
 	cronLogger := cron.PrintfLogger(slog.NewLogLogger(s.logger.Handler(), slog.LevelError))
