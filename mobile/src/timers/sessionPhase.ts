@@ -26,6 +26,10 @@ export function isCheckedIn(phase: SessionPhase): boolean {
   return phase === 'running' || phase === 'overtime';
 }
 
+export function hasEnded(phase: SessionPhase): phase is 'no_show' | 'completed' | 'cancelled' {
+  return !isAwaitingCheckIn(phase) && !isCheckedIn(phase);
+}
+
 export function canCancelBooking(booking: Booking, now: number): boolean {
   return booking.status === 'booked' && now < Date.parse(booking.start);
 }

@@ -2,27 +2,32 @@ import { useTranslation } from '../../locales';
 import type { AlarmLead } from '../../timers/alarmStore';
 import { formatAlarmLead } from '../../timers/sessionFormat';
 import { formatDuration } from '../../utils/format';
-import { ChipGroup } from '../ui';
+import { ChipGrid } from './ChipGrid';
 
 export const ALARM_LEADS_MIN = [5, 15, 30, 60, 120];
 
-type AlarmLeadChipsProps = { leads?: number[]; value: AlarmLead; onChange: (leadMin: AlarmLead) => void };
+type AlarmLeadChipsProps = {
+  /** The lead times that are still ahead; the others are disabled. */
+  availableLeads?: number[];
+  value: AlarmLead;
+  onChange: (leadMin: AlarmLead) => void;
+};
 
-export function AlarmLeadChips({ leads = ALARM_LEADS_MIN, value, onChange }: AlarmLeadChipsProps) {
+export function AlarmLeadChips({ availableLeads = ALARM_LEADS_MIN, value, onChange }: AlarmLeadChipsProps) {
   const t = useTranslation();
+  const leadOptions = ALARM_LEADS_MIN.map((leadMin) => ({
+    value: leadMin,
+    label: formatDuration(leadMin),
+    accessibilityLabel: formatAlarmLead(leadMin),
+    disabled: !availableLeads.includes(leadMin),
+  }));
   return (
-    <ChipGroup<number | 'off'>
+    <ChipGrid<AlarmLead>
       label={t('session.alarm.question')}
-      options={[
-        { value: 'off', label: t('session.alarm.off') },
-        ...leads.map((lead) => ({
-          value: lead,
-          label: formatDuration(lead),
-          accessibilityLabel: formatAlarmLead(lead),
-        })),
-      ]}
-      value={value ?? 'off'}
-      onChange={(choice) => onChange(choice === 'off' ? null : choice)}
+      columnCount={3}
+      options={[{ value: null, label: t('session.alarm.off') }, ...leadOptions]}
+      value={value}
+      onChange={onChange}
     />
   );
 }

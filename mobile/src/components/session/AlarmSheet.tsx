@@ -54,7 +54,7 @@ function AlarmForm({ booking, variant, onClose }: AlarmSheetProps & { booking: B
       ) : (
         <View style={styles.content}>
           <SectionHeading isFirst title={t(isOffer ? 'session.alarm.offer' : 'session.alarm.question')} />
-          <AlarmLeadChips leads={leads} value={leadMin} onChange={setChosenLeadMin} />
+          <AlarmLeadChips availableLeads={leads} value={leadMin} onChange={setChosenLeadMin} />
           <View style={styles.rows}>
             <ListRow
               icon={leadMin === null ? 'alarm-off' : 'alarm'}
@@ -100,5 +100,5 @@ export function AlarmSheet({ booking, variant, onClose }: AlarmSheetProps) {
 
 const styles = StyleSheet.create({
   content: { gap: spacing.xxs, marginTop: spacing.xs },
-  rows: { marginTop: spacing.xxs },
+  rows: { marginTop: spacing.xs },
 });

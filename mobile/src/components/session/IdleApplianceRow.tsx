@@ -1,4 +1,5 @@
 import type { Appliance, Schema } from '../../api/types';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import type { Session } from '../../hooks/useSession';
 import { useTranslation } from '../../locales';
 import { createTimerSubject } from '../../timers/timer';
@@ -7,6 +8,12 @@ import { APPLIANCE_ICONS, Button, CountdownDial, Icon, ListRow } from '../ui';
 import { startTimerWithFeedback } from './timerActions';
 import { SMALL_DIAL_SIZE } from './TimerIndicators';
 import type { TimerSheetTarget } from './TimerSheet';
+
+const FAULT_ICONS: typeof APPLIANCE_ICONS = {
+  washer: 'washing-machine-alert',
+  dryer: 'tumble-dryer-alert',
+  other: 'alert-outline',
+};
 
 type IdleApplianceRowProps = {
   session: Session;
@@ -27,10 +34,11 @@ function findFaultCategory(session: Session, appliance: Appliance): Schema['Faul
 export function IdleApplianceRow({ session, appliance, divider, onOpenEditor }: IdleApplianceRowProps) {
   const t = useTranslation();
   const presetMin = useTimerStore((state) => state.presets[appliance.id] ?? appliance.defaultTimerMin);
+  const isNarrow = useIsNarrow();
   const presetLabel = t('common.duration.minutes', { minutes: presetMin });
   const faultCategory = findFaultCategory(session, appliance);
   const warning = faultCategory ? t(`session.timer.fault.${faultCategory}`) : undefined;
-  const icon = APPLIANCE_ICONS[appliance.type];
+  const icon = (warning ? FAULT_ICONS : APPLIANCE_ICONS)[appliance.type];
   const rowProps = {
     title: appliance.name,
     subtitleColor: warning ? 'warning' : undefined,
@@ -45,9 +53,11 @@ export function IdleApplianceRow({ session, appliance, divider, onOpenEditor }: 
     <ListRow
       {...rowProps}
       leading={
-        <CountdownDial size={SMALL_DIAL_SIZE} level={0}>
-          <Icon name={icon} size={22} color={warning ? 'warning' : 'onSurface'} />
-        </CountdownDial>
+        !isNarrow && (
+          <CountdownDial size={SMALL_DIAL_SIZE} level={0}>
+            <Icon name={icon} size={22} color="onSurface" />
+          </CountdownDial>
+        )
       }
       subtitle={warning ?? t('session.timer.ready')}
       onPress={() => onOpenEditor({ subject, presetMin, warning })}

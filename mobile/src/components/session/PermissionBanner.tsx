@@ -3,7 +3,7 @@ import type { StyleProp, ViewStyle } from 'react-native';
 import type { NotificationPermission } from '../../device/notificationAdapter';
 import { useNotificationPermission } from '../../hooks/useNotificationPermission';
 import { useTranslation } from '../../locales';
-import { useExplanationStore } from '../../timers/permissionStore';
+import { useExplanationStore, usePermissionStore } from '../../timers/permissionStore';
 import { Notice } from '../ui';
 
 const BANNERS = {
@@ -19,8 +19,9 @@ export function PermissionBanner({ style }: { style?: StyleProp<ViewStyle> }) {
   const t = useTranslation();
   const { permission, requestPermission } = useNotificationPermission();
   const wasExplained = useExplanationStore((state) => state.wasShown);
+  const isExplaining = usePermissionStore((state) => state.isExplanationVisible);
 
-  if (permission === null) return null;
+  if (permission === null || isExplaining) return null;
   if (permission.status === 'granted' && permission.exactAlarmsGranted) return null;
   if (permission.status === 'requestable' && !wasExplained) return null;
 

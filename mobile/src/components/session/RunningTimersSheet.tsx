@@ -1,3 +1,4 @@
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useTranslation } from '../../locales';
 import { formatTimerEnd } from '../../timers/sessionFormat';
 import type { Timer } from '../../timers/timer';
@@ -14,6 +15,7 @@ type RunningTimersSheetProps = {
 /** Asks at check-out whether the running timers should stop. */
 export function RunningTimersSheet({ runningTimers, onAnswer, onClose }: RunningTimersSheetProps) {
   const t = useTranslation();
+  const isNarrow = useIsNarrow();
   return (
     <Sheet visible={runningTimers.length > 0} onClose={onClose}>
       <SheetContent
@@ -30,7 +32,7 @@ export function RunningTimersSheet({ runningTimers, onAnswer, onClose }: Running
           <ListRow
             key={timer.applianceId}
             divider={index > 0}
-            leading={<TimerDial timer={timer} />}
+            leading={!isNarrow && <TimerDial timer={timer} />}
             title={timer.applianceName}
             subtitle={t('session.timer.doneAt', { time: formatTimerEnd(timer) })}
             trailing={<TimerCountdown timer={timer} />}

@@ -5,13 +5,13 @@ import { useSessionCountdown } from '../../hooks/useSession';
 import { useTranslation } from '../../locales';
 import { spacing } from '../../theme';
 import { formatSessionCountdown } from '../../timers/sessionFormat';
-import type { SessionPhase } from '../../timers/sessionPhase';
+import { hasEnded, type SessionPhase } from '../../timers/sessionPhase';
 import { AppText, CountdownDial, Icon } from '../ui';
 
 const MAX_DIAL_SIZE = 264;
 /** The dial leaves the first timers in view on a small phone. */
 const MAX_WINDOW_HEIGHT_SHARE = 0.32;
-const LONG_TEXT_LENGTH = 8;
+const LONG_TEXT_LENGTH = 7;
 
 const OUTCOMES = {
   no_show: { icon: 'clock-alert-outline', color: 'warning' },
@@ -25,7 +25,7 @@ export function useSessionDialSize(): number {
 
 function DialText({ value, caption, size }: { value: string; caption: string; size: number }) {
   // The text has to fit the dial's window, so it scales with the dial and not with the phone's text size.
-  const fontSize = size * (value.length < LONG_TEXT_LENGTH ? 0.19 : 0.155);
+  const fontSize = size * (value.length < LONG_TEXT_LENGTH ? 0.19 : 0.16);
   return (
     <View accessible role="timer" aria-label={`${value} ${caption}`}>
       <AppText
@@ -52,7 +52,6 @@ export function SessionDial({ booking, phase }: { booking: Booking; phase: Sessi
   const t = useTranslation();
   const size = useSessionDialSize();
   const { countdown, level } = useSessionCountdown(booking);
-  const isOver = phase === 'no_show' || phase === 'completed' || phase === 'cancelled';
 
   return (
     <View style={styles.container}>
@@ -62,7 +61,7 @@ export function SessionDial({ booking, phase }: { booking: Booking; phase: Sessi
         isRunning={phase === 'running'}
         isOverdue={phase === 'overtime'}
       >
-        {isOver && (
+        {hasEnded(phase) && (
           <View style={styles.outcome}>
             <Icon name={OUTCOMES[phase].icon} color={OUTCOMES[phase].color} size={size * 0.2} />
             <AppText variant="heading" centered allowFontScaling={false}>

@@ -31,11 +31,9 @@ function describeSession(
         closes: formatTime(booking.checkOutClosesAt),
       });
     case 'no_show':
-      return t(canReclaim ? 'session.status.reclaimable' : 'session.status.released', checkInWindow);
+      return t(canReclaim ? 'session.status.reclaimable' : 'session.status.released');
     case 'completed':
-      return booking.checkedOutAt
-        ? t('session.status.checkedOut', { time: formatTime(booking.checkedOutAt) })
-        : t('session.status.autoCompleted');
+      return booking.checkedOutAt ? t('session.status.checkedOut') : t('session.status.autoCompleted');
     case 'cancelled':
       return booking.cancellationReason
         ? t('session.status.cancelledByManager', { reason: booking.cancellationReason })

@@ -8,13 +8,14 @@ import { useSession } from '../../hooks/useSession';
 import { useTranslation } from '../../locales';
 import { spacing } from '../../theme';
 import { formatSlot } from '../../timers/sessionFormat';
-import { isAwaitingCheckIn } from '../../timers/sessionPhase';
+import { hasEnded } from '../../timers/sessionPhase';
 import { RoundButton, Screen, StackHeader } from '../ui';
 import { CancelBookingSheet } from './CancelBookingSheet';
 import { CheckOutSheet } from './CheckOutSheet';
 import { PermissionBanner } from './PermissionBanner';
 import { SessionActions } from './SessionActions';
 import { SessionDial } from './SessionDial';
+import { SessionHistory } from './SessionHistory';
 import { SessionStatus } from './SessionStatus';
 import { TimerList } from './TimerList';
 
@@ -43,7 +44,7 @@ export function SessionView({ booking, onRefresh }: { booking: Booking; onRefres
   const [openSheet, setOpenSheet] = useState<'checkOut' | 'cancel' | null>(null);
   const closeSheet = () => setOpenSheet(null);
   const expectsNotifications =
-    session.canStartTimers || session.timers.length > 0 || isAwaitingCheckIn(session.phase);
+    session.canStartTimers || session.timers.length > 0 || !hasEnded(session.phase);
 
   return (
     <Screen
@@ -61,6 +62,7 @@ export function SessionView({ booking, onRefresh }: { booking: Booking; onRefres
       <SessionDial booking={booking} phase={session.phase} />
       <SessionStatus session={session} />
       <TimerList timers={session.timers} session={session} />
+      {hasEnded(session.phase) && <SessionHistory session={session} />}
       <CheckOutSheet visible={openSheet === 'checkOut'} session={session} onClose={closeSheet} />
       <CancelBookingSheet booking={openSheet === 'cancel' ? booking : null} onClose={closeSheet} />
     </Screen>

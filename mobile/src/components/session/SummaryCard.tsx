@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { radii, spacing, useColors } from '../../theme';
 import { AppText, Icon, Touchable } from '../ui';
 
@@ -30,6 +31,7 @@ export function SummaryCard({
 }: SummaryCardProps) {
   const colors = useColors();
   const navigation = useNavigation();
+  const isNarrow = useIsNarrow();
   const isFilled = emphasis === 'filled';
   const secondaryColor = isFilled ? 'onPrimary' : 'onSurfaceVariant';
 
@@ -40,8 +42,8 @@ export function SummaryCard({
         onPress={() => navigation.navigate('Booking', { bookingId })}
         style={styles.main}
       >
-        <View style={styles.content}>
-          {leading}
+        <View style={[styles.content, isNarrow && styles.narrowContent]}>
+          {!isNarrow && leading}
           <View style={styles.texts}>
             <AppText variant="bodyStrong" color={isFilled ? 'onPrimary' : 'onSurface'} numberOfLines={2}>
               {title}
@@ -63,6 +65,7 @@ const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', borderRadius: radii.card, overflow: 'hidden' },
   main: { flex: 1 },
   content: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, padding: spacing.sm },
+  narrowContent: { gap: spacing.xs, paddingLeft: spacing.md },
   texts: { flex: 1, gap: 2 },
   action: { maxWidth: '50%', paddingRight: spacing.sm },
 });

@@ -7,7 +7,8 @@ import { spacing } from '../../theme';
 import { MAX_TIMER_MINUTES, MIN_TIMER_MINUTES, parseDuration } from '../../timers/timer';
 import { removeTimers } from '../../timers/timerStore';
 import { MINUTE_MS } from '../../utils/calendar';
-import { Button, ChipGroup, Notice, SheetContent } from '../ui';
+import { Button, Notice, SheetContent } from '../ui';
+import { ChipGrid } from './ChipGrid';
 import { DurationStepper } from './DurationStepper';
 import { startTimerWithFeedback } from './timerActions';
 import { TimerEndNotice } from './TimerEndNotice';
@@ -48,7 +49,8 @@ export function TimerForm({ subject, presetMin, warning, isFinished, onClose }: 
       <View style={styles.content}>
         {warning ? <Notice message={warning} /> : null}
         <DurationStepper text={durationText} onChangeText={setDurationText} onSubmit={submitDuration} />
-        <ChipGroup
+        <ChipGrid
+          columnCount={COMMON_DURATIONS_MIN.length}
           label={t('session.timer.question')}
           options={COMMON_DURATIONS_MIN.map((minutes) => ({
             value: minutes,
@@ -57,7 +59,6 @@ export function TimerForm({ subject, presetMin, warning, isFinished, onClose }: 
           }))}
           value={durationMin}
           onChange={(minutes) => setDurationText(String(minutes))}
-          style={styles.chips}
         />
         {durationMin === null ? (
           <Notice
@@ -77,5 +78,4 @@ export function TimerForm({ subject, presetMin, warning, isFinished, onClose }: 
 
 const styles = StyleSheet.create({
   content: { gap: spacing.md },
-  chips: { justifyContent: 'center', columnGap: spacing.xxs },
 });

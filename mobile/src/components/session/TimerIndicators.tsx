@@ -7,6 +7,8 @@ import { getRemainingSeconds, type Timer } from '../../timers/timer';
 import { APPLIANCE_ICONS, AppText, CountdownDial, Icon } from '../ui';
 
 export const SMALL_DIAL_SIZE = 52;
+/** Below 1, so that a timer that has just started shows its wave. */
+const FULL_LEVEL = 0.85;
 
 type TimerCountdownProps = { timer: Timer; variant?: TextVariant; color?: ColorToken };
 
@@ -24,7 +26,11 @@ export function TimerCountdown({ timer, variant = 'countdown', color }: TimerCou
 export function TimerDial({ timer }: { timer: Timer }) {
   const remainingMinutes = useClockSelector((now) => Math.ceil(getRemainingSeconds(timer, now) / 60));
   return (
-    <CountdownDial size={SMALL_DIAL_SIZE} level={remainingMinutes / timer.durationMin} isRunning>
+    <CountdownDial
+      size={SMALL_DIAL_SIZE}
+      level={(remainingMinutes / timer.durationMin) * FULL_LEVEL}
+      isRunning
+    >
       <Icon name={APPLIANCE_ICONS[timer.applianceType]} size={22} color="onSurface" />
     </CountdownDial>
   );

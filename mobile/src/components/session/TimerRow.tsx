@@ -1,4 +1,5 @@
 import { useClockSelector } from '../../hooks/useClockSelector';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useTranslation } from '../../locales';
 import { formatTimerEnd } from '../../timers/sessionFormat';
 import {
@@ -19,6 +20,7 @@ type TimerRowProps = { timer: Timer; divider: boolean; onPress: () => void };
 export function TimerRow({ timer, ...rowProps }: TimerRowProps) {
   const t = useTranslation();
   const isRunning = useClockSelector((now) => isTimerRunning(timer, now));
+  const isNarrow = useIsNarrow();
   const appliance = timer.applianceName;
   const time = formatTimerEnd(timer);
 
@@ -26,7 +28,7 @@ export function TimerRow({ timer, ...rowProps }: TimerRowProps) {
     return (
       <ListRow
         {...rowProps}
-        leading={<FinishedMark />}
+        leading={!isNarrow && <FinishedMark />}
         title={t('session.timer.done', { appliance })}
         subtitle={t('session.timer.doneSince', { time })}
         action={
@@ -46,7 +48,7 @@ export function TimerRow({ timer, ...rowProps }: TimerRowProps) {
   return (
     <ListRow
       {...rowProps}
-      leading={<TimerDial timer={timer} />}
+      leading={!isNarrow && <TimerDial timer={timer} />}
       title={appliance}
       subtitle={
         overrunMinutes > 0

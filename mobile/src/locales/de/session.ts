@@ -18,13 +18,18 @@ export const session = {
     overtime:
       'Ihre Waschzeit endete um %{end}. Bitte räumen Sie die Waschküche und checken Sie bis %{closes} aus.',
     reclaimable:
-      'Die Waschzeit wurde um %{closes} freigegeben. Solange niemand sie reserviert, können Sie sie zurückholen.',
-    released:
-      'Die Waschzeit wurde um %{closes} freigegeben und ist nicht mehr verfügbar. Sie zählt nicht zu Ihrem Wochenlimit.',
-    checkedOut: 'Sie haben um %{time} ausgecheckt. Danke für Ihre Rückmeldung.',
+      'Die Waschzeit wurde freigegeben. Solange niemand sie reserviert, können Sie sie zurückholen.',
+    released: 'Die Waschzeit ist nicht mehr verfügbar. Sie zählt nicht zu Ihrem Wochenlimit.',
+    checkedOut: 'Danke für Ihre Rückmeldung.',
     autoCompleted: 'Sie wurden automatisch ausgecheckt.',
     cancelled: 'Diese Reservation wurde storniert. Sie zählt nicht zu Ihrem Wochenlimit.',
     cancelledByManager: 'Die Verwaltung hat diese Reservation storniert: «%{reason}»',
+  },
+  history: {
+    checkedIn: 'Eingecheckt',
+    checkedOut: 'Ausgecheckt',
+    released: 'Freigegeben',
+    reclaimUntil: 'Zurückholen bis',
   },
   checkIn: {
     action: 'Einchecken',
@@ -51,7 +56,7 @@ export const session = {
       one: 'Ein Timer läuft noch',
       other: '%{count} Timer laufen noch',
     },
-    runningMessage: 'Ein Timer, der weiterläuft, klingelt auch nach dem Auschecken.',
+    runningMessage: 'Was weiterläuft, klingelt auch nach dem Auschecken.',
     stopTimers: 'Stoppen und auschecken',
     keepTimers: 'Laufen lassen und auschecken',
   },
@@ -108,7 +113,7 @@ export const session = {
     defaultMessage: 'Klingelt auf diesem Handy vor jeder Reservation, auch vor fixen Waschzeiten.',
     booked: 'Reserviert',
     offer: 'Möchten Sie einen Wecker?',
-    question: 'Wie lange vor der Waschzeit soll er klingeln?',
+    question: 'Wie lange vorher?',
     tooLate: 'Ihre Waschzeit beginnt zu bald für einen Wecker.',
     off: 'Aus',
     lead: '%{lead} vorher',

@@ -17,14 +17,18 @@ export const session = {
       'Hors ligne : votre arrivée n’est pas enregistrée. Retrouvez du réseau avant %{closes}. Les minuteurs fonctionnent déjà.',
     overtime:
       'Votre créneau s’est terminé à %{end}. Merci de libérer la buanderie et d’enregistrer votre départ avant %{closes}.',
-    reclaimable:
-      'Le créneau a été libéré à %{closes}. Tant que personne ne le réserve, vous pouvez le reprendre.',
-    released:
-      'Le créneau a été libéré à %{closes} et n’est plus disponible. Il ne compte pas dans votre limite hebdomadaire.',
-    checkedOut: 'Départ enregistré à %{time}. Merci pour votre avis.',
+    reclaimable: 'Le créneau a été libéré. Tant que personne ne le réserve, vous pouvez le reprendre.',
+    released: 'Le créneau n’est plus disponible. Il ne compte pas dans votre limite hebdomadaire.',
+    checkedOut: 'Merci pour votre avis.',
     autoCompleted: 'Votre départ a été enregistré automatiquement.',
     cancelled: 'Cette réservation a été annulée. Elle ne compte pas dans votre limite hebdomadaire.',
     cancelledByManager: 'La gérance a annulé cette réservation : « %{reason} »',
+  },
+  history: {
+    checkedIn: 'Arrivée',
+    checkedOut: 'Départ',
+    released: 'Libéré',
+    reclaimUntil: 'À reprendre avant',
   },
   checkIn: {
     action: 'S’enregistrer',
@@ -108,7 +112,7 @@ export const session = {
     defaultMessage: 'Sonne sur ce téléphone avant chaque réservation, créneaux fixes compris.',
     booked: 'Réservé',
     offer: 'Souhaitez-vous une alarme ?',
-    question: 'Combien de temps avant votre créneau doit-elle sonner ?',
+    question: 'Combien de temps avant ?',
     tooLate: 'Votre créneau commence trop tôt pour une alarme.',
     off: 'Aucune',
     lead: '%{lead} avant',

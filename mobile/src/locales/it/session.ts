@@ -17,13 +17,18 @@ export const session = {
       'È offline e senza check-in. Cerchi campo e lo faccia entro le %{closes}. I timer funzionano già.',
     overtime:
       'Il suo turno è finito alle %{end}. Liberi la lavanderia e faccia il check-out entro le %{closes}.',
-    reclaimable: 'Il turno è stato liberato alle %{closes}. Finché nessuno lo prenota, può riprenderlo.',
-    released:
-      'Il turno è stato liberato alle %{closes} e non è più disponibile. Non conta per il suo limite settimanale.',
-    checkedOut: 'Check-out fatto alle %{time}. Grazie per il suo riscontro.',
+    reclaimable: 'Il turno è stato liberato. Finché nessuno lo prenota, può riprenderlo.',
+    released: 'Il turno non è più disponibile. Non conta per il suo limite settimanale.',
+    checkedOut: 'Grazie per il suo riscontro.',
     autoCompleted: 'Il check-out è avvenuto automaticamente.',
     cancelled: 'Questa prenotazione è stata annullata. Non conta per il suo limite settimanale.',
     cancelledByManager: 'L’amministrazione ha annullato questa prenotazione: «%{reason}»',
+  },
+  history: {
+    checkedIn: 'Check-in',
+    checkedOut: 'Check-out',
+    released: 'Liberato',
+    reclaimUntil: 'Da riprendere entro',
   },
   checkIn: {
     action: 'Check-in',
@@ -107,7 +112,7 @@ export const session = {
     defaultMessage: 'Suona su questo telefono prima di ogni prenotazione, turni fissi compresi.',
     booked: 'Prenotato',
     offer: 'Desidera una sveglia?',
-    question: 'Quanto prima del turno deve suonare?',
+    question: 'Quanto tempo prima?',
     tooLate: 'Il suo turno inizia troppo presto per una sveglia.',
     off: 'Nessuna',
     lead: '%{lead} prima',
