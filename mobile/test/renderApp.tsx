@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { act, render, screen, userEvent } from '@testing-library/react-native';
 
 import { App } from '../src/App';
@@ -8,6 +9,7 @@ import { useAuthStore } from '../src/context/authStore';
 import type { createPersistedStore } from '../src/context/createPersistedStore';
 import { useLanguageStore } from '../src/context/languageStore';
 import { setOnline } from '../src/context/networkStore';
+import { persistOptions, serializeCache } from '../src/context/queryCache';
 import { useServerClockStore } from '../src/context/serverClock';
 import { phoneAdapters } from '../src/device/phoneAdapters';
 import { navigationRef } from '../src/navigation/stack';
@@ -20,6 +22,8 @@ import { CURRENT_TIME } from './fixtures';
 import { keychain } from './nativeModules';
 
 export const API_URL = 'https://oblo.test';
+
+export const QUERY_CACHE_KEY = 'oblo.queryCache';
 
 /** Longer than the interval at which the query cache is saved. */
 const CACHE_SAVE_DELAY_MS = 2500;
@@ -51,6 +55,12 @@ async function resetMemory() {
   useAuthStore.setState(useAuthStore.getInitialState());
   usePermissionStore.setState(usePermissionStore.getInitialState());
   for (const store of PERSISTED_STORES) store.setState(store.getInitialState());
+  // A persister throttles by the clock, so one that saved in an earlier test would wait for that test's time.
+  persistOptions.persister = createAsyncStoragePersister({
+    storage: AsyncStorage,
+    key: QUERY_CACHE_KEY,
+    serialize: serializeCache,
+  });
   setOnline(true);
   hideToast();
   await AsyncStorage.clear();
@@ -91,5 +101,5 @@ beforeEach(async () => {
   await resetMemory();
 });
 
-// A throttled cache save that is still waiting would otherwise block the saves of the next test.
+// A throttled cache save that is still waiting would otherwise write into the next test's storage.
 afterEach(() => advanceTime(CACHE_SAVE_DELAY_MS));

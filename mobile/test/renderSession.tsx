@@ -13,7 +13,10 @@ const SETTLE_DELAY_MS = 300;
 
 export function createBookingRoutes(booking: Booking): Routes {
   const isUpcoming = booking.status !== 'completed' && booking.status !== 'cancelled';
-  return { 'GET /bookings': { items: isUpcoming ? [booking] : [] }, [`GET /bookings/${booking.id}`]: booking };
+  return {
+    'GET /bookings': { items: isUpcoming ? [booking] : [] },
+    [`GET /bookings/${booking.id}`]: booking,
+  };
 }
 
 /** Returns the reply to a write after which the server holds `booking`. */

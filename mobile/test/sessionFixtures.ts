@@ -16,7 +16,10 @@ export function buildBookingAt(timeOfDay: string, overrides: Partial<Booking> = 
 }
 
 /** 09:00–11:00, checked in. */
-export const runningBooking = buildBookingAt('09:00', { status: 'checked_in', checkedInAt: '2027-01-11T07:55:00Z' });
+export const runningBooking = buildBookingAt('09:00', {
+  status: 'checked_in',
+  checkedInAt: '2027-01-11T07:55:00Z',
+});
 
 /** 09:51–11:51: it starts 10 minutes after `CURRENT_TIME`, so check-in is open. */
 export const openBooking = buildBookingAt('09:51');
@@ -26,7 +29,12 @@ export const laterBooking = buildBookingAt('11:00');
 
 /** Builds a 45-minute washer timer that starts at `CURRENT_TIME`. */
 export function buildTimer(overrides: Partial<Timer> = {}, appliance = washer): Timer {
-  return { ...createTimerSubject(runningBooking, appliance), startedAt: CURRENT_TIME, durationMin: 45, ...overrides };
+  return {
+    ...createTimerSubject(runningBooking, appliance),
+    startedAt: CURRENT_TIME,
+    durationMin: 45,
+    ...overrides,
+  };
 }
 
 /** Moves the clock without running any timer, as when the app is suspended or closed. */

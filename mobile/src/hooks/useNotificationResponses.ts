@@ -1,12 +1,11 @@
 import { CommonActions } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useEffect, useSyncExternalStore } from 'react';
 
 import { useAdapters } from '../context/AdaptersContext';
 import type { NotificationResponse } from '../device/notificationAdapter';
 import { navigationRef } from '../navigation/stack';
 import { getTimerNotificationId } from '../timers/notificationPlan';
 import { snoozeTimer, useTimerStore } from '../timers/timerStore';
-import { useMemberships } from './useMe';
 
 function handleResponse({ notificationId, action, target }: NotificationResponse): void {
   // A snoozed run has a new id, so a response that Android delivers again finds no timer.
@@ -17,10 +16,18 @@ function handleResponse({ notificationId, action, target }: NotificationResponse
   navigationRef.dispatch(CommonActions.navigate(target.name, target.params, { pop: target.name === 'Tabs' }));
 }
 
+function subscribeToNavigation(onChange: () => void): () => void {
+  return navigationRef.addListener('state', onChange);
+}
+
+function areMemberRoutesMounted(): boolean {
+  return navigationRef.isReady() && navigationRef.getRootState()?.routeNames.includes('Booking') === true;
+}
+
 /** Handles taps on notifications, the one that launched the app included, once their routes exist. */
 export function useNotificationResponses(): void {
   const { notifications } = useAdapters();
-  const hasMemberRoutes = useMemberships().length > 0;
+  const hasMemberRoutes = useSyncExternalStore(subscribeToNavigation, areMemberRoutesMounted);
   useEffect(
     () => (hasMemberRoutes ? notifications.subscribeToResponses(handleResponse) : undefined),
     [hasMemberRoutes, notifications],

@@ -1,5 +1,12 @@
 import { addMinutes, buildBooking, CURRENT_TIME, TIMEZONE } from '../../test/fixtures';
-import { buildBookingAt, buildTimer, dryer, getInstant, laterBooking, runningBooking } from '../../test/sessionFixtures';
+import {
+  buildBookingAt,
+  buildTimer,
+  dryer,
+  getInstant,
+  laterBooking,
+  runningBooking,
+} from '../../test/sessionFixtures';
 import { getLocalTime } from '../utils/calendar';
 import { type PlanInput, planNotifications } from './notificationPlan';
 
@@ -20,11 +27,16 @@ function describePlan(input: Partial<PlanInput>, now = CURRENT_TIME) {
 
 describe('before check-in', () => {
   test('a booking has its opening and its last call', () => {
-    expect(describePlan({ bookings: [laterBooking] })).toEqual(['10:45 Check-in is open', '11:20 Check in to keep your slot']);
+    expect(describePlan({ bookings: [laterBooking] })).toEqual([
+      '10:45 Check-in is open',
+      '11:20 Check in to keep your slot',
+    ]);
   });
 
   test('with reminders off only the last call remains', () => {
-    expect(describePlan({ bookings: [laterBooking], reminderOn: false })).toEqual(['11:20 Check in to keep your slot']);
+    expect(describePlan({ bookings: [laterBooking], reminderOn: false })).toEqual([
+      '11:20 Check in to keep your slot',
+    ]);
   });
 
   test('an alarm in the same minute replaces the opening', () => {
@@ -41,7 +53,9 @@ describe('before check-in', () => {
   });
 
   test('a phone that is five minutes slow rings five minutes earlier by its own clock', () => {
-    expect(describePlan({ bookings: [laterBooking], serverClockOffsetMs: 300_000 })).toContain('10:40 Check-in is open');
+    expect(describePlan({ bookings: [laterBooking], serverClockOffsetMs: 300_000 })).toContain(
+      '10:40 Check-in is open',
+    );
   });
 
   test('a booking past its check-in has nothing', () => {
@@ -51,7 +65,10 @@ describe('before check-in', () => {
 
 describe('while checked in', () => {
   test('the slot announces its end', () => {
-    expect(describePlan({ bookings: [runningBooking] })).toEqual(['10:45 Your slot ends in 15 min', '11:00 Your slot has ended']);
+    expect(describePlan({ bookings: [runningBooking] })).toEqual([
+      '10:45 Your slot ends in 15 min',
+      '11:00 Your slot has ended',
+    ]);
   });
 
   test("the end is silent when the user's next slot follows directly", () => {
@@ -83,6 +100,10 @@ describe('100 alarms and 2 timers', () => {
   });
 
   test('put both timers first, then the earliest alarm', () => {
-    expect(describePlan(input).slice(0, 3)).toEqual(['13:40 Washer 1 is done', '13:41 Dryer is done', '10:00 Laundry in 1 h']);
+    expect(describePlan(input).slice(0, 3)).toEqual([
+      '13:40 Washer 1 is done',
+      '13:41 Dryer is done',
+      '10:00 Laundry in 1 h',
+    ]);
   });
 });

@@ -86,8 +86,13 @@ describe('an overdue request that the OS has not delivered', () => {
   });
 });
 
-test("dismissing a timer removes its delivered notification and no other", async () => {
-  await phoneNotifications.presentNotification({ id: 'server-1', title: 'Free', body: '', target: { name: 'Tabs' } });
+test('dismissing a timer removes its delivered notification and no other', async () => {
+  await phoneNotifications.presentNotification({
+    id: 'server-1',
+    title: 'Free',
+    body: '',
+    target: { name: 'Tabs' },
+  });
   await syncTimers(buildTimer());
   moveClock(45);
   nativeNotifications.deliverDueRequests();
@@ -118,7 +123,9 @@ describe('an alarm', () => {
 
 test('a refused request does not keep the others from being scheduled', async () => {
   jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
-  const scheduleNotification = jest.fn(phoneNotifications.scheduleNotification).mockRejectedValueOnce(new Error('refused'));
+  const scheduleNotification = jest
+    .fn(phoneNotifications.scheduleNotification)
+    .mockRejectedValueOnce(new Error('refused'));
   useTimerStore.setState({ timers: [buildTimer(), buildTimer({ durationMin: 46 }, dryer)] });
   await runSync({}, { ...phoneNotifications, scheduleNotification });
 

@@ -1,5 +1,11 @@
 import { buildBookingAt, getInstant, laterBooking, runningBooking } from '../../test/sessionFixtures';
-import { canReclaimBooking, canStartTimers, findCurrentBooking, getSessionCountdown, getSessionPhase } from './sessionPhase';
+import {
+  canReclaimBooking,
+  canStartTimers,
+  findCurrentBooking,
+  getSessionCountdown,
+  getSessionPhase,
+} from './sessionPhase';
 
 test.each([
   ['10:44:59', 'upcoming'],

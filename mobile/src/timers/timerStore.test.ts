@@ -1,10 +1,25 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { CURRENT_TIME } from '../../test/fixtures';
-import { buildTimer, dryer, getInstant, laterBooking, moveClock, runningBooking, washer } from '../../test/sessionFixtures';
+import {
+  buildTimer,
+  dryer,
+  getInstant,
+  laterBooking,
+  moveClock,
+  runningBooking,
+  washer,
+} from '../../test/sessionFixtures';
 import { getAlarmLead, prunePastAlarms, setAlarm, setDefaultAlarm, useAlarmStore } from './alarmStore';
 import { createTimerSubject } from './timer';
-import { extendTimer, pruneSeenTimers, snoozeTimer, startTimer, takeUnseenFinishedTimers, useTimerStore } from './timerStore';
+import {
+  extendTimer,
+  pruneSeenTimers,
+  snoozeTimer,
+  startTimer,
+  takeUnseenFinishedTimers,
+  useTimerStore,
+} from './timerStore';
 
 const washerSubject = createTimerSubject(runningBooking, washer);
 

@@ -4,7 +4,14 @@ import { fakeServer } from '../../../test/fakeServer';
 import { buildBooking } from '../../../test/fixtures';
 import { nativeNotifications } from '../../../test/nativeNotifications';
 import { killApp, launchApp, user } from '../../../test/renderApp';
-import { getButton, goOffline, openBookingScreen, pressButton, renderBooking, replyWithBooking } from '../../../test/renderSession';
+import {
+  getButton,
+  goOffline,
+  openBookingScreen,
+  pressButton,
+  renderBooking,
+  replyWithBooking,
+} from '../../../test/renderSession';
 import { getInstant, laterBooking, moveClock } from '../../../test/sessionFixtures';
 
 const thursdayBooking = buildBooking({ id: 'booking-2', start: '2027-01-14T10:00:00Z' });
@@ -24,7 +31,9 @@ async function setAlarm() {
   await pressButton('Set alarm');
 }
 
-beforeEach(() => renderBooking(laterBooking, { 'GET /bookings': { items: [laterBooking, thursdayBooking] } }));
+beforeEach(() =>
+  renderBooking(laterBooking, { 'GET /bookings': { items: [laterBooking, thursdayBooking] } }),
+);
 
 test('an alarm is scheduled at its lead time', async () => {
   await setAlarm();

@@ -3,13 +3,27 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { fakeServer } from '../../../test/fakeServer';
 import { nativeNotifications } from '../../../test/nativeNotifications';
 import { user } from '../../../test/renderApp';
-import { getButton, getTimerRequests, goOffline, pressButton, queryButton, renderBooking, replyWithBooking, skipMinutes, startWasher } from '../../../test/renderSession';
+import {
+  getButton,
+  getTimerRequests,
+  goOffline,
+  pressButton,
+  queryButton,
+  renderBooking,
+  replyWithBooking,
+  skipMinutes,
+  startWasher,
+} from '../../../test/renderSession';
 import { runningBooking } from '../../../test/sessionFixtures';
 import { ApiError } from '../../api/apiError';
 
 const CHECK_OUT_ROUTE = 'POST /bookings/booking-1/checkout';
 const COMMENT_LABEL = 'Comment for the management (optional)';
-const completedBooking = { ...runningBooking, status: 'completed', checkedOutAt: '2027-01-11T08:41:00Z' } as const;
+const completedBooking = {
+  ...runningBooking,
+  status: 'completed',
+  checkedOutAt: '2027-01-11T08:41:00Z',
+} as const;
 
 async function openAndRate() {
   await pressButton('Check out');

@@ -1,11 +1,21 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
 
 import { fakeServer } from '../../../test/fakeServer';
 import { buildBooking } from '../../../test/fixtures';
 import { nativeNotifications } from '../../../test/nativeNotifications';
-import { advanceTime, killApp, launchApp } from '../../../test/renderApp';
-import { getButton, getTimerRequests, openBookingScreen, pressButton, renderBooking, setAppState, skipMinutes, startWasher } from '../../../test/renderSession';
+import { advanceTime, killApp, launchApp, QUERY_CACHE_KEY } from '../../../test/renderApp';
+import {
+  getButton,
+  getTimerRequests,
+  openBookingScreen,
+  pressButton,
+  renderBooking,
+  setAppState,
+  skipMinutes,
+  startWasher,
+} from '../../../test/renderSession';
 import { moveClock, runningBooking } from '../../../test/sessionFixtures';
 import { ApiError } from '../../api/apiError';
 import { selectLanguage } from '../../context/languageStore';
@@ -46,7 +56,9 @@ describe('acceptance check 9: a 45-minute washer timer with the app closed', () 
     await killApp();
     deliverAfterMinutes(45);
 
-    expect(nativeNotifications.getDeliveredRequests()).toMatchObject([{ content: { title: 'Washer 1 is done' } }]);
+    expect(nativeNotifications.getDeliveredRequests()).toMatchObject([
+      { content: { title: 'Washer 1 is done' } },
+    ]);
   });
 });
 
@@ -78,7 +90,9 @@ describe('the OS lost its alarms and still lists them', () => {
   test('a relaunch reschedules the future timer', () => {
     deliverAfterMinutes(3);
 
-    expect(nativeNotifications.getDeliveredRequests()).toMatchObject([{ content: { title: 'Dryer is done' } }]);
+    expect(nativeNotifications.getDeliveredRequests()).toMatchObject([
+      { content: { title: 'Dryer is done' } },
+    ]);
   });
 
   test('the timer that ended meanwhile shows as finished', async () => {
@@ -148,7 +162,19 @@ describe('a delivered timer notification', () => {
     fakeServer.isReachable = false;
     await launchApp();
 
-    expect(navigationRef.getCurrentRoute()).toMatchObject({ name: 'Booking', params: { bookingId: 'booking-1' } });
+    expect(navigationRef.getCurrentRoute()).toMatchObject({
+      name: 'Booking',
+      params: { bookingId: 'booking-1' },
+    });
+  });
+
+  test('opens the booking once the account has loaded, when nothing is cached', async () => {
+    await killApp();
+    await AsyncStorage.removeItem(QUERY_CACHE_KEY);
+    nativeNotifications.tapNotification(deliverAfterMinutes(45));
+    await launchApp();
+
+    expect(navigationRef.getCurrentRoute()?.name).toBe('Booking');
   });
 
   test('rings 10 minutes from now when "+10 min" is tapped 15 minutes late, in the background', async () => {
@@ -188,7 +214,10 @@ describe('a failed refetch, then a cold start two days later with no signal', ()
   beforeEach(async () => {
     await startWasher();
     await act(() => setDefaultAlarm(30));
-    for (const reply of [{ items: [runningBooking, thursdayBooking] }, new ApiError('internal_error', 'failed')]) {
+    for (const reply of [
+      { items: [runningBooking, thursdayBooking] },
+      new ApiError('internal_error', 'failed'),
+    ]) {
       await killApp();
       fakeServer.setRoutes({ 'GET /bookings': reply });
       moveClock(5);
@@ -208,7 +237,9 @@ describe('a failed refetch, then a cold start two days later with no signal', ()
   });
 
   test('keeps the alarm', () => {
-    expect([...nativeNotifications.state.alarms.keys()]).toContainEqual(expect.stringMatching(/^alarm:booking-2/));
+    expect([...nativeNotifications.state.alarms.keys()]).toContainEqual(
+      expect.stringMatching(/^alarm:booking-2/),
+    );
   });
 
   test('keeps the timer', async () => {

@@ -3,7 +3,16 @@ import { Linking, Platform } from 'react-native';
 
 import { nativeNotifications } from '../../../test/nativeNotifications';
 import { advanceTime, killApp, launchApp, user } from '../../../test/renderApp';
-import { getButton, openBookingScreen, pressButton, queryButton, renderBooking, setAppState, skipMinutes, startWasher } from '../../../test/renderSession';
+import {
+  getButton,
+  openBookingScreen,
+  pressButton,
+  queryButton,
+  renderBooking,
+  setAppState,
+  skipMinutes,
+  startWasher,
+} from '../../../test/renderSession';
 import { runningBooking } from '../../../test/sessionFixtures';
 
 const EXPLANATION = /^Oblo needs notifications/;

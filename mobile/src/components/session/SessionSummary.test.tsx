@@ -2,8 +2,25 @@ import { act, screen } from '@testing-library/react-native';
 
 import { fakeServer } from '../../../test/fakeServer';
 import { killApp, launchApp, renderApp } from '../../../test/renderApp';
-import { createBookingRoutes, getButton, getTimerRequests, pressButton, queryButton, replyWithBooking, skipMinutes, startWasher } from '../../../test/renderSession';
-import { buildBookingAt, buildTimer, dryer, laterBooking, moveClock, openBooking, runningBooking } from '../../../test/sessionFixtures';
+import {
+  createBookingRoutes,
+  getButton,
+  getTimerRequests,
+  pressButton,
+  queryButton,
+  replyWithBooking,
+  skipMinutes,
+  startWasher,
+} from '../../../test/renderSession';
+import {
+  buildBookingAt,
+  buildTimer,
+  dryer,
+  laterBooking,
+  moveClock,
+  openBooking,
+  runningBooking,
+} from '../../../test/sessionFixtures';
 import { ApiError } from '../../api/apiError';
 import type { Timer } from '../../timers/timer';
 import { useTimerStore } from '../../timers/timerStore';
@@ -38,7 +55,10 @@ test('from a cold start with no signal inside the window, two taps start the was
 });
 
 test('a refused check-in says why', async () => {
-  await renderApp({ ...createBookingRoutes(openBooking), [CHECK_IN_ROUTE]: new ApiError('check_in_not_open', 'not open') });
+  await renderApp({
+    ...createBookingRoutes(openBooking),
+    [CHECK_IN_ROUTE]: new ApiError('check_in_not_open', 'not open'),
+  });
   await pressButton('Check in');
 
   expect(screen.getByText('Check-in is not open yet.')).toBeOnTheScreen();

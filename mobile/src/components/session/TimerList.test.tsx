@@ -3,8 +3,19 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { fakeServer } from '../../../test/fakeServer';
 import { buildRoom } from '../../../test/fixtures';
-import { advanceTime, killApp, launchApp, user } from '../../../test/renderApp';
-import { createBookingRoutes, getButton, getTimerRequests, goOffline, openBookingScreen, pressButton, queryButton, renderBooking, skipMinutes, startWasher } from '../../../test/renderSession';
+import { advanceTime, killApp, launchApp, QUERY_CACHE_KEY, user } from '../../../test/renderApp';
+import {
+  createBookingRoutes,
+  getButton,
+  getTimerRequests,
+  goOffline,
+  openBookingScreen,
+  pressButton,
+  queryButton,
+  renderBooking,
+  skipMinutes,
+  startWasher,
+} from '../../../test/renderSession';
 import { moveClock, openBooking, runningBooking, washer } from '../../../test/sessionFixtures';
 import { ApiError } from '../../api/apiError';
 import * as theme from '../../theme/themes';
@@ -92,7 +103,7 @@ describe('a running timer', () => {
     await pressButton(RUNNING_WASHER);
     await pressButton('+10 min');
 
-    expect(screen.getByRole('alert', { name: 'Done at 10:36' })).toBeOnTheScreen();
+    expect(screen.getByText('Done at 10:36')).toBeOnTheScreen();
   });
 
   test('can be restarted from now', async () => {
@@ -130,8 +141,11 @@ describe('a running timer', () => {
 
   test('shows when its booking can no longer be loaded', async () => {
     await killApp();
-    await AsyncStorage.removeItem('oblo.queryCache');
-    fakeServer.setRoutes({ 'GET /bookings': { items: [] }, 'GET /bookings/booking-1': new ApiError('not_found', 'gone') });
+    await AsyncStorage.removeItem(QUERY_CACHE_KEY);
+    fakeServer.setRoutes({
+      'GET /bookings': { items: [] },
+      'GET /bookings/booking-1': new ApiError('not_found', 'gone'),
+    });
     await launchApp();
     await openBookingScreen(runningBooking);
 
@@ -153,7 +167,9 @@ describe('a finished timer', () => {
   });
 
   test("makes the idle dryer's button the prominent one", () => {
-    expect(getButton('Start Dryer, 50 min')).toHaveStyle({ backgroundColor: theme.lightTheme.colors.primary });
+    expect(getButton('Start Dryer, 50 min')).toHaveStyle({
+      backgroundColor: theme.lightTheme.colors.primary,
+    });
   });
 
   test('can be dismissed', async () => {

@@ -4,7 +4,16 @@ import * as Haptics from 'expo-haptics';
 import { fakeServer } from '../../../test/fakeServer';
 import { buildRoom } from '../../../test/fixtures';
 import { advanceTime, renderApp, user } from '../../../test/renderApp';
-import { getButton, goOffline, openBookingScreen, pressButton, queryButton, renderBooking, replyWithBooking, skipMinutes } from '../../../test/renderSession';
+import {
+  getButton,
+  goOffline,
+  openBookingScreen,
+  pressButton,
+  queryButton,
+  renderBooking,
+  replyWithBooking,
+  skipMinutes,
+} from '../../../test/renderSession';
 import { buildBookingAt, laterBooking, openBooking, runningBooking } from '../../../test/sessionFixtures';
 import { ApiError } from '../../api/apiError';
 import { navigationRef } from '../../navigation/stack';
@@ -158,7 +167,10 @@ describe('while checked in', () => {
     await renderBooking(runningBooking);
     await pressButton('Report a problem');
 
-    expect(navigationRef.getCurrentRoute()).toMatchObject({ name: 'ReportProblem', params: { roomId: 'room-1' } });
+    expect(navigationRef.getCurrentRoute()).toMatchObject({
+      name: 'ReportProblem',
+      params: { roomId: 'room-1' },
+    });
   });
 
   test('a room without appliances says so', async () => {
