@@ -9,6 +9,9 @@ import { Icon } from './Icon';
 import { RoundButton } from './RoundButton';
 import { Touchable } from './Touchable';
 
+/** A longer title, such as a room's name, would break inside a word at the large size. */
+const MAX_LARGE_TITLE_LENGTH = 18;
+
 type TabHeaderProps = {
   title: string;
   /** The small line above the title. */
@@ -29,7 +32,12 @@ export function TabHeader({ title, overline, selector, action }: TabHeaderProps)
         </AppText>
       ) : null}
       <View style={styles.titleLine}>
-        <AppText variant="title" role="heading" numberOfLines={2} style={styles.title}>
+        <AppText
+          variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'}
+          role="heading"
+          numberOfLines={2}
+          style={styles.title}
+        >
           {title}
         </AppText>
         {selector && <Icon name="chevron-down" />}
@@ -89,7 +97,7 @@ const styles = StyleSheet.create({
   tabHeader: { minHeight: 72, alignItems: 'flex-end' },
   texts: { flex: 1 },
   titleLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  title: { flexShrink: 1 },
+  title: { flexShrink: 1, minWidth: 0 },
   selector: {
     alignSelf: 'flex-start',
     maxWidth: '100%',
