@@ -1,6 +1,6 @@
 module oblo
 
-go 1.26.8
+go 1.26.0
 
 require (
 	github.com/bep/imagemeta v1.1.0

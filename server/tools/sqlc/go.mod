@@ -1,6 +1,6 @@
 module oblo/tools/sqlc
 
-go 1.26.8
+go 1.26.0
 
 tool github.com/sqlc-dev/sqlc/cmd/sqlc
 
