@@ -20,6 +20,9 @@ const TAB_ICONS: Record<TabName, IconName> = {
 /** With less window width per tab, the German labels do not fit and only the active tab shows its own. */
 const MIN_WIDTH_PER_LABELED_TAB = 76;
 
+/** With this much, a short label's tab can be as wide as its neighbours. */
+const MIN_WIDTH_PER_EVEN_TAB = 90;
+
 export function MainTabBar({ state, navigation }: BottomTabBarProps) {
   const t = useTranslation();
   const colors = useColors();
@@ -29,48 +32,57 @@ export function MainTabBar({ state, navigation }: BottomTabBarProps) {
   const showsAllLabels = widthPerTab >= MIN_WIDTH_PER_LABELED_TAB;
 
   return (
-    <View
-      role="tablist"
-      style={[
-        styles.bar,
-        { bottom, backgroundColor: colors.surface, boxShadow: `0 4px 24px ${colors.shadow}` },
-      ]}
-    >
-      {state.routes.map((route, index) => {
-        const name = route.name as TabName;
-        const label = t(`common.tabs.${name}`);
-        const isActive = index === state.index;
-        const color = isActive ? 'primary' : 'onSurfaceVariant';
-        return (
-          <Touchable
-            key={route.key}
-            role="tab"
-            aria-label={label}
-            aria-selected={isActive}
-            onPress={() => navigation.navigate(name)}
-            style={[styles.tab, isActive && { backgroundColor: colors.primaryContainer }]}
-          >
-            <View style={styles.tabContent}>
-              <Icon name={TAB_ICONS[name]} color={color} />
-              {(showsAllLabels || isActive) && (
-                <AppText
-                  color={color}
-                  numberOfLines={1}
-                  maxFontSizeMultiplier={DISPLAY_MAX_FONT_SCALE}
-                  style={styles.label}
-                >
-                  {label}
-                </AppText>
-              )}
-            </View>
-          </Touchable>
-        );
-      })}
-    </View>
+    <>
+      <View
+        style={[styles.cover, { height: bottom + sizes.tabBar / 2, backgroundColor: colors.background }]}
+      />
+      <View
+        role="tablist"
+        style={[
+          styles.bar,
+          { bottom, backgroundColor: colors.surface, boxShadow: `0 4px 24px ${colors.shadow}` },
+        ]}
+      >
+        {state.routes.map((route, index) => {
+          const name = route.name as TabName;
+          const label = t(`common.tabs.${name}`);
+          const isActive = index === state.index;
+          const color = isActive ? 'primary' : 'onSurfaceVariant';
+          return (
+            <Touchable
+              key={route.key}
+              role="tab"
+              aria-label={label}
+              aria-selected={isActive}
+              onPress={() => navigation.navigate(name)}
+              style={[styles.tab, isActive && { backgroundColor: colors.primaryContainer }]}
+            >
+              <View
+                style={[styles.tabContent, widthPerTab >= MIN_WIDTH_PER_EVEN_TAB && styles.evenTabContent]}
+              >
+                <Icon name={TAB_ICONS[name]} color={color} />
+                {(showsAllLabels || isActive) && (
+                  <AppText
+                    color={color}
+                    numberOfLines={1}
+                    maxFontSizeMultiplier={DISPLAY_MAX_FONT_SCALE}
+                    style={styles.label}
+                  >
+                    {label}
+                  </AppText>
+                )}
+              </View>
+            </Touchable>
+          );
+        })}
+      </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
+  // Hides the rows that would show between the bar and the screen's edge.
+  cover: { position: 'absolute', left: 0, right: 0, bottom: 0 },
   bar: {
     position: 'absolute',
     left: spacing.md,
@@ -88,5 +100,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   tabContent: { alignItems: 'center', gap: 2, paddingHorizontal: spacing.xxs },
+  evenTabContent: { minWidth: 64 },
   label: { fontSize: 11, lineHeight: 14, fontWeight: '600' },
 });
