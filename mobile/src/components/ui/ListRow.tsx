@@ -17,6 +17,8 @@ export type ListRowProps = Pick<
   icon?: IconName;
   /** A date tile, avatar or dial in the place of `icon`. */
   leading?: ReactNode;
+  /** More under the subtitle. It is part of the row, so name it in `accessibilityLabel`. */
+  details?: ReactNode;
   /** Short secondary text at the end. */
   value?: string;
   /** A badge or icon at the end. It is part of the row, so name it in `accessibilityLabel`. */
@@ -41,6 +43,7 @@ export function ListRow({
   subtitleColor = 'onSurfaceVariant',
   icon,
   leading,
+  details,
   value,
   trailing,
   action,
@@ -62,6 +65,7 @@ export function ListRow({
             {subtitle}
           </AppText>
         ) : null}
+        {details}
       </View>
       {value ? (
         <AppText variant="value" color="onSurfaceVariant" style={styles.value}>
