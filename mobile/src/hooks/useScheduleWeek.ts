@@ -68,3 +68,5 @@ export function useScheduleWeek(roomId: string, timezone: string) {
     showNextWeek: isNextWeekBookable(week, horizonDate) ? () => selectDate(getNextMonday(week)) : undefined,
   };
 }
+
+export type ScheduleWeek = ReturnType<typeof useScheduleWeek>;

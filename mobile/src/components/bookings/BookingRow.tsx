@@ -1,4 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import type { Booking } from '../../api/types';
 import { useBookingAlarm } from '../../hooks/useAlarms';
@@ -6,11 +8,11 @@ import { useRoomLabel } from '../../hooks/useBookableRooms';
 import { useServerClockSelector } from '../../hooks/useClockSelector';
 import { useTranslation } from '../../locales';
 import { formatInterval, joinLabels } from '../../schedule/labels';
-import type { Tone } from '../../theme';
+import { radii, sizes, type Tone } from '../../theme';
 import { canCancelBooking, getSessionPhase, type SessionPhase } from '../../timers/sessionPhase';
 import { getLocalTime } from '../../utils/calendar';
 import { capitalize, formatTimeRange } from '../../utils/format';
-import { DateTile, ListRow, RoundButton, StatusBadge } from '../ui';
+import { DateTile, Icon, ListRow, StatusBadge, Touchable } from '../ui';
 import { SwipeToCancel } from './SwipeToCancel';
 
 /** The phases that need a remark. An upcoming or completed booking is the ordinary case of its list. */
@@ -28,6 +30,7 @@ export function BookingRow({ booking, divider, onCancel }: BookingRowProps) {
   const t = useTranslation();
   const navigation = useNavigation();
   const getRoomLabel = useRoomLabel();
+  const [isSwiped, setSwiped] = useState(false);
   const alarm = useBookingAlarm(booking);
   const phase = useServerClockSelector((now) => getSessionPhase(booking, now));
   const canCancel = useServerClockSelector((now) => canCancelBooking(booking, now));
@@ -42,6 +45,11 @@ export function BookingRow({ booking, divider, onCancel }: BookingRowProps) {
   );
   const hasCancelButton = canCancel && !tone;
 
+  function openBooking(): void {
+    // The release at the end of a swipe is no press.
+    if (!(canCancel && isSwiped)) navigation.navigate('Booking', { bookingId: booking.id });
+  }
+
   const row = (
     <ListRow
       leading={<DateTile date={booking.date} />}
@@ -51,17 +59,37 @@ export function BookingRow({ booking, divider, onCancel }: BookingRowProps) {
       trailing={status && tone && <StatusBadge label={status} tone={tone} />}
       action={
         hasCancelButton && (
-          <RoundButton
-            icon="close"
-            label={t('bookings.cancelBooking', { slot: interval })}
+          <Touchable
+            aria-label={t('bookings.cancelBooking', { slot: interval })}
             onPress={() => onCancel(booking)}
-          />
+            style={styles.cancelButton}
+          >
+            <Icon name="close-circle-outline" />
+          </Touchable>
         )
       }
       chevron={!hasCancelButton && !tone}
       divider={divider}
-      onPress={() => navigation.navigate('Booking', { bookingId: booking.id })}
+      onPress={openBooking}
     />
   );
-  return canCancel ? <SwipeToCancel onCancel={() => onCancel(booking)}>{row}</SwipeToCancel> : row;
+  return canCancel ? (
+    <SwipeToCancel onSwipedChange={setSwiped} onCancel={() => onCancel(booking)}>
+      {row}
+    </SwipeToCancel>
+  ) : (
+    row
+  );
 }
+
+const styles = StyleSheet.create({
+  cancelButton: {
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    // Aligns the icon, not the touch target around it, with the gutter.
+    marginRight: -10,
+    borderRadius: radii.round,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

@@ -6,7 +6,7 @@ import { useBookableRooms, useRoomLabel } from '../../hooks/useBookableRooms';
 import { useFixedTimeForm } from '../../hooks/useFixedTimeForm';
 import { useTranslation } from '../../locales';
 import { formatRecurrence } from '../../schedule/labels';
-import { spacing } from '../../theme';
+import { sizes, spacing } from '../../theme';
 import { capitalize, formatTimeRange, formatWeekday } from '../../utils/format';
 import {
   AppText,
@@ -18,6 +18,7 @@ import {
   StackHeader,
   WriteButton,
 } from '../ui';
+import { ChipSection } from './ChipSection';
 import { FormSection } from './FormSection';
 import { TimeProposals } from './TimeProposals';
 
@@ -66,18 +67,17 @@ export function FixedTimeForm({ room, onRoomChange, onSent }: FixedTimeFormProps
           />
         </FormSection>
       )}
-      <FormSection title={t('bookings.form.weekday')}>
-        <ChipGroup
-          label={t('bookings.form.weekday')}
-          options={room.openWeekdays.map((weekday) => ({
-            value: weekday,
-            label: capitalize(formatWeekday(weekday, 'weekdayShort')),
-            accessibilityLabel: formatWeekday(weekday),
-          }))}
-          value={form.weekday}
-          onChange={form.setWeekday}
-        />
-      </FormSection>
+      <ChipSection
+        minChipWidth={sizes.touchTarget}
+        title={t('bookings.form.weekday')}
+        options={room.openWeekdays.map((weekday) => ({
+          value: weekday,
+          label: capitalize(formatWeekday(weekday, 'weekdayShort')),
+          accessibilityLabel: formatWeekday(weekday),
+        }))}
+        value={form.weekday}
+        onChange={form.setWeekday}
+      />
       <TimeProposals room={room} range={form.range} onChange={form.setRange} />
       <FormSection title={t('bookings.form.customTime')}>
         <View style={styles.times}>

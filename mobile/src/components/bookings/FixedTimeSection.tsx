@@ -10,6 +10,7 @@ import { formatRecurrence, joinLabels } from '../../schedule/labels';
 import { formatDate, formatTimeRange } from '../../utils/format';
 import { ListRow, SectionHeading, Sheet } from '../ui';
 import { FixedRequestBadge, FixedRequestDetails } from './FixedRequestDetails';
+import { SectionLoadError } from './SectionLoadError';
 
 type RequestRowProps = { request: Schema['FixedRequest']; divider: boolean; onPress: () => void };
 
@@ -38,7 +39,8 @@ function RequestRow({ request, ...rowProps }: RequestRowProps) {
 export function FixedTimeSection() {
   const t = useTranslation();
   const navigation = useNavigation();
-  const requests = useFixedRequests().data ?? [];
+  const query = useFixedRequests();
+  const requests = query.data ?? [];
   const canRequest = useBookableRooms().length > 0;
   const [openedId, setOpenedId] = useState<string | null>(null);
   const openedRequest = requests.find(({ id }) => id === openedId);
@@ -48,6 +50,7 @@ export function FixedTimeSection() {
   return (
     <View>
       <SectionHeading title={t('bookings.fixed.title')} />
+      <SectionLoadError query={query} />
       {requests.map((request, index) => (
         <RequestRow
           key={request.id}

@@ -6,8 +6,15 @@ import { useTranslation } from '../../locales';
 import { GUTTER, spacing, useColors } from '../../theme';
 import { AppText, Icon, Touchable } from '../ui';
 
+type SwipeToCancelProps = {
+  onCancel: () => void;
+  /** True from the start of a swipe until the row is back in place. */
+  onSwipedChange: (isSwiped: boolean) => void;
+  children: ReactNode;
+};
+
 /** Reveals a cancel action behind a `ListRow`. Screen readers use the row's own cancel button. */
-export function SwipeToCancel({ onCancel, children }: { onCancel: () => void; children: ReactNode }) {
+export function SwipeToCancel({ onCancel, onSwipedChange, children }: SwipeToCancelProps) {
   const t = useTranslation();
   const colors = useColors();
 
@@ -36,6 +43,8 @@ export function SwipeToCancel({ onCancel, children }: { onCancel: () => void; ch
     <Swipeable
       overshootRight={false}
       renderRightActions={renderAction}
+      onSwipeableOpenStartDrag={() => onSwipedChange(true)}
+      onSwipeableClose={() => onSwipedChange(false)}
       containerStyle={styles.container}
       childrenContainerStyle={[styles.row, { backgroundColor: colors.background }]}
     >

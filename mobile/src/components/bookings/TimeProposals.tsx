@@ -9,8 +9,10 @@ import {
 import { convertTimeToMinutes } from '../../utils/calendar';
 import { formatDuration } from '../../utils/format';
 import { ChipGroup } from '../ui';
+import { ChipSection } from './ChipSection';
 import { FormSection } from './FormSection';
 
+const TIME_CHIP_WIDTH = 60;
 const WHOLE_DAY = 'wholeDay';
 
 type TimeProposalsProps = { room: Room; range: MinuteRange | null; onChange: (range: MinuteRange) => void };
@@ -26,17 +28,16 @@ export function TimeProposals({ room, range, onChange }: TimeProposalsProps) {
 
   return (
     <>
-      <FormSection title={t('bookings.form.start')}>
-        <ChipGroup
-          label={t('bookings.form.start')}
-          options={room.slotTimes.map(({ startTime }) => ({
-            value: convertTimeToMinutes(startTime),
-            label: startTime,
-          }))}
-          value={range?.start}
-          onChange={(newStart) => onChange(moveRange(room, range, newStart))}
-        />
-      </FormSection>
+      <ChipSection
+        minChipWidth={TIME_CHIP_WIDTH}
+        title={t('bookings.form.start')}
+        options={room.slotTimes.map(({ startTime }) => ({
+          value: convertTimeToMinutes(startTime),
+          label: startTime,
+        }))}
+        value={range?.start}
+        onChange={(newStart) => onChange(moveRange(room, range, newStart))}
+      />
       <FormSection title={t('bookings.form.duration')}>
         <ChipGroup<number | typeof WHOLE_DAY>
           label={t('bookings.form.duration')}

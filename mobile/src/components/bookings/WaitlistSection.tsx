@@ -9,6 +9,7 @@ import { useTranslation } from '../../locales';
 import { describeQueuePosition, formatInterval, joinLabels } from '../../schedule/labels';
 import { capitalize, formatTimeRange } from '../../utils/format';
 import { ConfirmSheet, DateTile, Icon, ListRow, SectionHeading } from '../ui';
+import { SectionLoadError } from './SectionLoadError';
 
 type WaitAlert = Schema['WaitAlert'];
 
@@ -44,14 +45,16 @@ function AlertRow({ alert, divider, onRemove }: AlertRowProps) {
 
 export function WaitlistSection() {
   const t = useTranslation();
-  const alerts = useWaitAlerts().data ?? [];
+  const query = useWaitAlerts();
+  const alerts = query.data ?? [];
   const [alertToRemove, setAlertToRemove] = useState<WaitAlert | null>(null);
   const closeSheet = () => setAlertToRemove(null);
   const removal = useDeleteWaitAlert(closeSheet);
 
   return (
     <View>
-      {alerts.length > 0 && <SectionHeading title={t('bookings.waitlist.title')} />}
+      {(alerts.length > 0 || query.isLoadingError) && <SectionHeading title={t('bookings.waitlist.title')} />}
+      <SectionLoadError query={query} />
       {alerts.map((alert, index) => (
         <AlertRow key={alert.id} alert={alert} divider={index > 0} onRemove={() => setAlertToRemove(alert)} />
       ))}

@@ -6,24 +6,20 @@ import { StyleSheet, View } from 'react-native';
 import type { Booking, Membership, Schema, Slot } from '../../api/types';
 import { invalidateScopes } from '../../context/queryCache';
 import { useScheduleWeek } from '../../hooks/useScheduleWeek';
-import { useTranslation } from '../../locales';
-import { formatUsage } from '../../schedule/labels';
 import { findSlot } from '../../schedule/slots';
-import { GUTTER, spacing, useColors } from '../../theme';
+import { GUTTER, spacing } from '../../theme';
 import { getLocalDate } from '../../utils/calendar';
-import { formatDate } from '../../utils/format';
 import { AlarmSheet } from '../session/AlarmSheet';
 import { SessionSummary } from '../session/SessionSummary';
-import { Notice, QueryContent, Screen, Sheet } from '../ui';
+import { QueryContent, Screen, Sheet } from '../ui';
 import { DaySlotList } from './DaySlotList';
 import { FaultWarnings } from './FaultWarnings';
 import { useGridLayout } from './gridLayout';
 import { NextFreeSlot } from './NextFreeSlot';
 import { ScheduleHeader } from './ScheduleHeader';
 import { SlotDetails } from './SlotDetails';
-import { GridHeader, WeekStrip } from './WeekDays';
 import { WeekGrid, WeekGridSkeleton } from './WeekGrid';
-import { WeekPager } from './WeekPager';
+import { WeekHeader } from './WeekHeader';
 
 const WEEK_HEADER_INDEX = 1;
 
@@ -35,13 +31,11 @@ type RoomScheduleProps = {
 };
 
 export function RoomSchedule({ membership, room, linkedStart }: RoomScheduleProps) {
-  const t = useTranslation();
-  const colors = useColors();
   const navigation = useNavigation();
   const queryClient = useQueryClient();
   const { fitsGrid } = useGridLayout();
-  const { now, today, week, selectedDate, selectDate, query, currentSchedule, nextSchedule, ...paging } =
-    useScheduleWeek(room.id, membership.timezone);
+  const view = useScheduleWeek(room.id, membership.timezone);
+  const { now, today, selectedDate, selectDate, query, currentSchedule, nextSchedule } = view;
   const [openedStart, setOpenedStart] = useState<string | null>(null);
   const [newBooking, setNewBooking] = useState<Booking | null>(null);
   const [handledLink, setHandledLink] = useState<string>();
@@ -93,37 +87,8 @@ export function RoomSchedule({ membership, room, linkedStart }: RoomScheduleProp
         <SessionSummary fallback={nextFreeSlot} />
         {currentSchedule && <FaultWarnings schedule={currentSchedule} />}
       </View>
-      <View style={[styles.weekHeader, { backgroundColor: colors.background }]}>
-        <WeekPager
-          week={week}
-          subtitle={
-            hasApartment ? schedule && formatUsage(schedule.usage) : t('schedule.noApartment.summary')
-          }
-          onPrevious={paging.showPreviousWeek}
-          onNext={paging.showNextWeek}
-        />
-        {schedule && !paging.showNextWeek && (
-          <Notice
-            tone="neutral"
-            icon="lock-clock"
-            message={t('schedule.week.horizon', {
-              days: t('common.dayCount', { count: schedule.horizonDays }),
-              date: formatDate(schedule.horizonDate, 'dayMonth'),
-            })}
-          />
-        )}
-        {fitsGrid ? (
-          <GridHeader week={week} today={today} />
-        ) : (
-          <WeekStrip
-            week={week}
-            today={today}
-            schedule={schedule}
-            now={now}
-            selectedDate={selectedDate}
-            onSelect={selectDate}
-          />
-        )}
+      <View style={styles.weekHeader}>
+        <WeekHeader view={view} hasApartment={hasApartment} />
       </View>
       <QueryContent query={query} skeleton={fitsGrid ? <WeekGridSkeleton /> : undefined}>
         {(data) =>
@@ -145,7 +110,7 @@ export function RoomSchedule({ membership, room, linkedStart }: RoomScheduleProp
             now={now}
             onClose={closeSlot}
             onBooked={handleBooked}
-            onShowNextWeek={paging.showNextWeek}
+            onShowNextWeek={view.showNextWeek}
           />
         )}
       </Sheet>
@@ -157,11 +122,5 @@ export function RoomSchedule({ membership, room, linkedStart }: RoomScheduleProp
 const styles = StyleSheet.create({
   content: { paddingTop: 0 },
   summary: { gap: spacing.xs },
-  weekHeader: {
-    gap: spacing.xs,
-    marginHorizontal: -GUTTER,
-    paddingHorizontal: GUTTER,
-    paddingTop: spacing.sm,
-    paddingBottom: spacing.xxs,
-  },
+  weekHeader: { marginHorizontal: -GUTTER },
 });

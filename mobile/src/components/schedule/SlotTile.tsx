@@ -17,7 +17,7 @@ export const SLOT_APPEARANCES: Record<SlotKind, Appearance> = {
   beyondHorizon: {
     background: 'surfaceVariant',
     foreground: 'onSurfaceVariant',
-    icon: 'lock-clock',
+    icon: 'lock-outline',
     opacity: 0.5,
   },
 };
@@ -41,7 +41,7 @@ export function SlotTile({ kind, apartmentLabel, style = styles.rowSize }: SlotT
           variant="caption"
           color={foreground}
           centered
-          numberOfLines={1}
+          numberOfLines={apartmentLabel.includes(' ') ? 2 : 1}
           maxFontSizeMultiplier={1}
           style={styles.label}
         >

@@ -55,7 +55,7 @@ export function TakenSlotDetails({ isJustTaken, ...props }: SlotDetailsProps & {
   const canCreateAlert =
     !hasStarted && !alertId && slot.timing === 'future' && membership.apartmentLabel !== '';
   const holder = slot.apartmentLabel
-    ? t('common.apartment', { label: slot.apartmentLabel })
+    ? t('schedule.taken.byApartment', { label: slot.apartmentLabel })
     : t('schedule.taken.byNeighbour');
 
   function renderFooter() {
@@ -72,7 +72,7 @@ export function TakenSlotDetails({ isJustTaken, ...props }: SlotDetailsProps & {
       {canCreateAlert && (
         <ListRow
           divider
-          icon="human-queue"
+          icon="bell-outline"
           title={t('schedule.taken.waitlist')}
           subtitle={t('schedule.taken.waitlistHint')}
         />

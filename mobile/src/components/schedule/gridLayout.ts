@@ -13,7 +13,7 @@ const MAX_GRID_FONT_SCALE = 1.2;
 
 /** The height that the rows share while each stays between a touch target and `MAX_ROW_HEIGHT`. */
 const GRID_HEIGHT = 312;
-const MAX_ROW_HEIGHT = 132;
+const MAX_ROW_HEIGHT = 208;
 
 export function getRowHeight(rowCount: number): number {
   return Math.min(Math.max(Math.floor(GRID_HEIGHT / rowCount), sizes.touchTarget), MAX_ROW_HEIGHT);

@@ -91,7 +91,7 @@ export const schedule = {
     deadline: 'Einchecken bis %{time}',
     deadlineHint: 'Danach wird die Waschzeit freigegeben',
     started: 'Noch %{duration}',
-    startedHint: 'Die Waschzeit läuft, Sie werden sofort eingecheckt',
+    startedHint: 'Sie werden sofort eingecheckt',
   },
   limit: {
     title: 'Wochenlimite erreicht',
@@ -104,6 +104,7 @@ export const schedule = {
     nextWeek: 'Nächste Woche anzeigen',
   },
   taken: {
+    byApartment: 'Belegt von Wohnung %{label}',
     byNeighbour: 'Von Nachbarn belegt',
     alert: 'Melden, wenn frei',
     waitlist: 'Auf die Warteliste',

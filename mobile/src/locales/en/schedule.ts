@@ -89,7 +89,7 @@ export const schedule = {
     deadline: 'Check in by %{time}',
     deadlineHint: 'After that the slot is released',
     started: '%{duration} left',
-    startedHint: 'This slot has begun, so you are checked in at once',
+    startedHint: 'You are checked in right away',
   },
   limit: {
     title: 'Weekly limit reached',
@@ -102,6 +102,7 @@ export const schedule = {
     nextWeek: 'Show next week',
   },
   taken: {
+    byApartment: 'Taken by apartment %{label}',
     byNeighbour: 'Taken by a neighbour',
     alert: 'Alert me if free',
     waitlist: 'Join the waitlist',

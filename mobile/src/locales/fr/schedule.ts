@@ -91,7 +91,7 @@ export const schedule = {
     deadline: 'Enregistrement jusqu’à %{time}',
     deadlineHint: 'Ensuite, le créneau est libéré',
     started: 'Encore %{duration}',
-    startedHint: 'Le créneau a commencé : l’enregistrement est immédiat',
+    startedHint: 'L’enregistrement est immédiat',
   },
   limit: {
     title: 'Limite de la semaine atteinte',
@@ -104,6 +104,7 @@ export const schedule = {
     nextWeek: 'Voir la semaine suivante',
   },
   taken: {
+    byApartment: 'Occupé par l’appartement %{label}',
     byNeighbour: 'Occupé par un voisin',
     alert: 'M’avertir s’il se libère',
     waitlist: 'Rejoindre la liste d’attente',

@@ -89,7 +89,7 @@ export const schedule = {
     deadline: 'Check-in entro le %{time}',
     deadlineHint: 'Poi il turno viene liberato',
     started: 'Ancora %{duration}',
-    startedHint: 'Il turno è iniziato: il check-in è immediato',
+    startedHint: 'Il check-in è immediato',
   },
   limit: {
     title: 'Limite settimanale raggiunto',
@@ -102,6 +102,7 @@ export const schedule = {
     nextWeek: 'Mostra la settimana successiva',
   },
   taken: {
+    byApartment: 'Occupato dall’appartamento %{label}',
     byNeighbour: 'Occupato da un vicino',
     alert: 'Avvisami se si libera',
     waitlist: 'Entri in lista d’attesa',
