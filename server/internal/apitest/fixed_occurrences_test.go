@@ -35,7 +35,8 @@ func TestFixedTimeKeepsItsWallClockTimeAcrossDST(t *testing.T) {
 
 	laundry.CreateFixedTime(laundry.Anna, tuesday, "08:00", 120)
 
-	starts := page.Map(laundry.ListBookings(laundry.Anna, api.BookingScopeUpcoming), func(booking api.Booking) string { return booking.Start.Format(time.RFC3339) })
+	bookings := laundry.ListBookings(laundry.Anna, api.BookingScopeUpcoming)
+	starts := page.Map(bookings, func(booking api.Booking) string { return booking.Start.Format(time.RFC3339) })
 	assert.Equal(t, []string{"2027-03-23T07:00:00Z", "2027-03-30T06:00:00Z"}, starts)
 }
 

@@ -66,7 +66,7 @@ func TestProductionGatewayRetriesTheMailWithoutRepeatingTheEvent(t *testing.T) {
 	f.dispatchPushes(f.tenant.ID)
 
 	require.Len(t, smtpServer.ListMessages(f.tenant.Email), 1)
-	require.Empty(t, f.readPendingEvents(socket, f.tenant))
+	require.Empty(t, f.ReadPendingEvents(socket, f.tenant))
 }
 
 func TestProductionGatewayDoesNotRetryARejectedAddress(t *testing.T) {

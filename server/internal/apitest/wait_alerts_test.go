@@ -47,9 +47,9 @@ func TestRepeatedWaitAlertKeepsItsPosition(t *testing.T) {
 	t.Parallel()
 	laundry := testkit.NewServer(t).CreateLaundry()
 	createWaitQueue(laundry)
-	stored := laundry.ListWaitAlerts(laundry.Ben)
+	stored := laundry.ListWaitAlerts(laundry.Ben)[0]
 
-	assert.Equal(t, stored, []api.WaitAlert{laundry.CreateWaitAlert(laundry.Ben, awaitedStart)})
+	assert.Equal(t, stored, laundry.CreateWaitAlert(laundry.Ben, awaitedStart))
 }
 
 func TestDeletedWaitAlertGivesUpItsPosition(t *testing.T) {

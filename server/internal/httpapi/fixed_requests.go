@@ -31,7 +31,9 @@ func (h *handlers) EndFixedRequest(ctx context.Context, request api.EndFixedRequ
 	return api.EndFixedRequest200JSONResponse(fixedRequest), err
 }
 
-func (h *handlers) ListBuildingFixedRequests(ctx context.Context, request api.ListBuildingFixedRequestsRequestObject) (api.ListBuildingFixedRequestsResponseObject, error) {
+func (h *handlers) ListBuildingFixedRequests(
+	ctx context.Context, request api.ListBuildingFixedRequestsRequestObject,
+) (api.ListBuildingFixedRequestsResponseObject, error) {
 	list, err := h.Booking.ListBuildingFixedRequests(ctx, getUserID(ctx), request.ID, request.Params)
 	return api.ListBuildingFixedRequests200JSONResponse(list), err
 }

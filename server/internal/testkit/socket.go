@@ -14,6 +14,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"oblo/api"
+	"oblo/internal/realtime"
 )
 
 // WaitTimeout and PollInterval are for awaiting a condition. The timeout allows for a busy machine.
@@ -87,4 +88,17 @@ func (s *Socket) readMessage() ([]byte, error) {
 	}
 	_, payload, err := s.connection.ReadMessage()
 	return payload, err
+}
+
+// ReadPendingEvents returns the types of all events that were published to the user's socket so far.
+// Events arrive in order, so a marker published now ends them.
+func (s *Server) ReadPendingEvents(socket *Socket, user *User) []api.RealtimeEventType {
+	s.t.Helper()
+	marker := realtime.Message{Topic: user.ID, Event: &api.RealtimeEvent{Type: "marker"}}
+	require.NoError(s.t, realtime.Publish(s.t.Context(), s.Queries, marker))
+	var eventTypes []api.RealtimeEventType
+	for event := socket.ReadEvent(); event.Type != marker.Event.Type; event = socket.ReadEvent() {
+		eventTypes = append(eventTypes, event.Type)
+	}
+	return eventTypes
 }
