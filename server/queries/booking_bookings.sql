@@ -44,6 +44,7 @@ ORDER BY starts_at DESC, id DESC
 LIMIT @fetch_count;
 
 -- name: ListManagedBookings :many
+-- CASE instead of OR keeps PostgreSQL from combining the jobs' indexes, which span all buildings.
 SELECT b.id, b.room_id, r.name AS room_name, bu.timezone, b.starts_at, b.ends_at, b.status, b.source,
     m.apartment_label, u.display_name
 FROM rooms r
@@ -51,9 +52,11 @@ JOIN buildings bu ON bu.id = r.building_id
 JOIN bookings b ON b.room_id = r.id
 JOIN memberships m ON m.id = b.membership_id
 JOIN users u ON u.id = m.user_id
-WHERE r.building_id = @building_id AND b.starts_at > @min_start
-    AND (b.status = 'booked' AND b.starts_at >= @min_booked_start
-        OR b.status = 'checked_in' AND b.ends_at >= @min_checked_in_end)
+WHERE r.building_id = @building_id AND b.starts_at > @min_start AND b.status <> 'cancelled'
+    AND CASE b.status
+        WHEN 'booked' THEN b.starts_at >= @min_booked_start::timestamptz
+        WHEN 'checked_in' THEN b.ends_at >= @min_checked_in_end::timestamptz
+    END
     AND (sqlc.narg(after_id)::uuid IS NULL OR (b.starts_at, b.id) > (@after_start::timestamptz, sqlc.narg(after_id)::uuid))
 ORDER BY b.starts_at, b.id
 LIMIT @fetch_count;

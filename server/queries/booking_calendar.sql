@@ -66,7 +66,8 @@ ORDER BY 3 DESC;
 
 -- name: GetHeldSpan :one
 -- Widens the given span to include every booking of the room that is stored as holding its interval.
-SELECT least(min(starts_at), @span_start::timestamptz)::timestamptz AS span_start,
+-- With a plain min(starts_at), PostgreSQL would walk the room's history instead of the exclusion index.
+SELECT least(min(lower(tstzrange(starts_at, ends_at))), @span_start::timestamptz)::timestamptz AS span_start,
     greatest(max(starts_at), @span_end::timestamptz)::timestamptz AS span_end
 FROM bookings
 WHERE room_id = @room_id AND status IN ('booked', 'checked_in');

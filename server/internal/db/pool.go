@@ -5,6 +5,7 @@ package db
 import (
 	"context"
 	"fmt"
+	"strings"
 	"time"
 
 	"github.com/jackc/pgx/v5"
@@ -12,7 +13,11 @@ import (
 	"github.com/jackc/pgx/v5/pgxpool"
 )
 
-const defaultConnectTimeout = 5 * time.Second
+const (
+	defaultConnectTimeout = 5 * time.Second
+	// defaultPoolSize replaces pgx's one connection per core, all of which can be waiting for commits at once.
+	defaultPoolSize = 16
+)
 
 // NewPool creates a connection pool for databaseURL. It connects lazily.
 func NewPool(ctx context.Context, databaseURL string) (*pgxpool.Pool, error) {
@@ -23,7 +28,10 @@ func NewPool(ctx context.Context, databaseURL string) (*pgxpool.Pool, error) {
 	if poolConfig.ConnConfig.ConnectTimeout == 0 {
 		poolConfig.ConnConfig.ConnectTimeout = defaultConnectTimeout
 	}
-	poolConfig.AfterConnect = scanTimestampsInUTC
+	if !strings.Contains(databaseURL, "pool_max_conns") {
+		poolConfig.MaxConns = defaultPoolSize
+	}
+	poolConfig.AfterConnect = registerCodecs
 	pool, err := pgxpool.NewWithConfig(ctx, poolConfig)
 	if err != nil {
 		return nil, fmt.Errorf("create connection pool: %w", err)
@@ -31,9 +39,9 @@ func NewPool(ctx context.Context, databaseURL string) (*pgxpool.Pool, error) {
 	return pool, nil
 }
 
-// scanTimestampsInUTC replaces pgx's default, the process's local zone, because
-// the API promises UTC.
-func scanTimestampsInUTC(_ context.Context, conn *pgx.Conn) error {
+func registerCodecs(_ context.Context, conn *pgx.Conn) error {
+	conn.TypeMap().RegisterType(&pgtype.Type{Name: "uuid", OID: pgtype.UUIDOID, Codec: uuidCodec{}})
+	// pgx's default is the process's local zone, but the API promises UTC.
 	conn.TypeMap().RegisterType(&pgtype.Type{
 		Name:  "timestamptz",
 		OID:   pgtype.TimestamptzOID,

@@ -49,6 +49,9 @@ func ParseClockTime(text string) (int, error) {
 }
 
 // FormatClockTime converts minutes after midnight, from 0 to 1440, to HH:MM.
+// It avoids fmt, because a schedule calls it twice for each slot.
 func FormatClockTime(minute int) string {
-	return fmt.Sprintf("%02d:%02d", minute/60, minute%60)
+	const digits = "0123456789"
+	hours, minutes := minute/60, minute%60
+	return string([]byte{digits[hours/10], digits[hours%10], ':', digits[minutes/10], digits[minutes%10]})
 }
