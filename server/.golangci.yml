@@ -51,6 +51,9 @@ linters:
       # Tests read their own temporary files and start their own binaries.
       - path: _test\.go
         linters: [gosec]
+      # The benchmark starts its own processes, and uses md5 and math/rand only to choose seeded rows.
+      - path: ^bench/
+        linters: [gosec]
 
 formatters:
   enable:
