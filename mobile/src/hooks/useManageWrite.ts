@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { hasErrorCode } from '../api/apiError';
 import type { Schema } from '../api/types';
-import { useWrite, type WriteOptions } from './useWrite';
+import { useWrite, type Write, type WriteOptions } from './useWrite';
 
 type ManageWriteOptions<Result, Input> = Omit<WriteOptions<Result, Input>, 'invalidates'>;
 
@@ -14,15 +14,22 @@ export function useManageWrite<Result, Input = void>(options: ManageWriteOptions
   });
 }
 
+export type ConflictWrite<Input> = Write<Input> & {
+  conflicts: Schema['Conflict'][];
+  setConflicts: (conflicts: Schema['Conflict'][]) => void;
+};
+
 /** A manager's write that the server may refuse with a list of conflicts. That refusal is not an `error`. */
 export function useConflictWrite<Result, Input = void>(
-  options: Omit<ManageWriteOptions<Result, Input>, 'onError'>,
-) {
+  options: Omit<ManageWriteOptions<Result, Input>, 'onError'> & { onConflict?: () => void },
+): ConflictWrite<Input> {
   const [conflicts, setConflicts] = useState<Schema['Conflict'][]>([]);
   const write = useManageWrite({
     ...options,
     onError: (error) => {
-      if (isConflictError(error)) setConflicts(error.details.conflicts ?? []);
+      if (!isConflictError(error)) return;
+      setConflicts(error.details.conflicts ?? []);
+      options.onConflict?.();
     },
   });
   return { ...write, error: isConflictError(write.error) ? null : write.error, conflicts, setConflicts };

@@ -48,12 +48,12 @@ export const manage = {
     empty: 'Noch keine Liegenschaften',
     people: 'Personen',
     roomCount: {
-      one: '%{count} Waschküche',
-      other: '%{count} Waschküchen',
+      one: '%{count} Waschküche',
+      other: '%{count} Waschküchen',
     },
     apartmentCount: {
-      one: '%{count} Wohnung',
-      other: '%{count} Wohnungen',
+      one: '%{count} Wohnung',
+      other: '%{count} Wohnungen',
     },
   },
   setup: {
@@ -63,7 +63,7 @@ export const manage = {
     },
     message: 'Dann können Ihre Mietparteien die Waschküche reservieren.',
     continue: 'Liegenschaft einrichten',
-    unfinished: 'Noch nicht fertig eingerichtet',
+    unfinished: 'Einrichtung offen',
     done: 'Erledigt',
     room: {
       title: 'Waschküche',
@@ -266,7 +266,7 @@ export const manage = {
     },
     acknowledge: 'Als «In Arbeit» markieren',
     resolve: 'Als behoben markieren',
-    resolveAll: 'Alle %{reportCount} als behoben markieren',
+    resolveAll: 'Alle als behoben markieren',
     resolvedToast: 'Behoben. Wer es gemeldet hat, wird informiert.',
   },
   feedback: {
@@ -275,12 +275,13 @@ export const manage = {
     empty: 'Noch keine Rückmeldungen',
     emptyHint: 'Mietparteien bewerten beim Auschecken die Sauberkeit. Ihre Antworten erscheinen hier.',
     rating: '%{rating} von 5 Sternen',
+    average: 'Sauberkeit in den letzten %{entryCount} Bewertungen',
     noComment: 'Kein Kommentar',
     roomNotClean: 'Raum nicht sauber hinterlassen',
     machinesNotEmptied: 'Maschinen nicht geleert',
   },
   bookings: {
-    title: 'Kommende Reservationen',
+    title: 'Reservationen',
     empty: 'Nichts reserviert',
     emptyHint:
       'Hier erscheinen die Reservationen Ihrer Mietparteien. Sie können sie mit einem Grund stornieren.',

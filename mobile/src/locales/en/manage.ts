@@ -48,12 +48,12 @@ export const manage = {
     empty: 'No buildings yet',
     people: 'People',
     roomCount: {
-      one: '%{count} room',
-      other: '%{count} rooms',
+      one: '%{count} room',
+      other: '%{count} rooms',
     },
     apartmentCount: {
-      one: '%{count} apartment',
-      other: '%{count} apartments',
+      one: '%{count} apartment',
+      other: '%{count} apartments',
     },
   },
   setup: {
@@ -262,7 +262,7 @@ export const manage = {
     },
     acknowledge: 'Mark as in progress',
     resolve: 'Mark as resolved',
-    resolveAll: 'Resolve all %{reportCount} reports',
+    resolveAll: 'Resolve all',
     resolvedToast: 'Resolved. Whoever reported it is told.',
   },
   feedback: {
@@ -271,6 +271,7 @@ export const manage = {
     empty: 'No feedback yet',
     emptyHint: 'Tenants rate the room’s cleanliness when they check out. Their answers appear here.',
     rating: '%{rating} of 5 stars',
+    average: 'cleanliness in the last %{entryCount} ratings',
     noComment: 'No comment',
     roomNotClean: 'room not left clean',
     machinesNotEmptied: 'machines not emptied',

@@ -48,12 +48,12 @@ export const manage = {
     empty: 'Pas encore d’immeuble',
     people: 'Personnes',
     roomCount: {
-      one: '%{count} buanderie',
-      other: '%{count} buanderies',
+      one: '%{count} buanderie',
+      other: '%{count} buanderies',
     },
     apartmentCount: {
-      one: '%{count} appartement',
-      other: '%{count} appartements',
+      one: '%{count} appartement',
+      other: '%{count} appartements',
     },
   },
   setup: {
@@ -267,7 +267,7 @@ export const manage = {
     },
     acknowledge: 'Prendre en charge',
     resolve: 'Marquer comme résolu',
-    resolveAll: 'Résoudre les %{reportCount} signalements',
+    resolveAll: 'Tout marquer comme résolu',
     resolvedToast: 'Résolu. Un avis part à qui l’a signalé.',
   },
   feedback: {
@@ -276,6 +276,7 @@ export const manage = {
     empty: 'Pas encore d’avis',
     emptyHint: 'Les locataires notent la propreté en partant. Leurs réponses apparaissent ici.',
     rating: '%{rating} sur 5 étoiles',
+    average: 'propreté selon les %{entryCount} derniers avis',
     noComment: 'Sans commentaire',
     roomNotClean: 'local non nettoyé',
     machinesNotEmptied: 'machines non vidées',

@@ -48,12 +48,12 @@ export const manage = {
     empty: 'Ancora nessuno stabile',
     people: 'Persone',
     roomCount: {
-      one: '%{count} lavanderia',
-      other: '%{count} lavanderie',
+      one: '%{count} lavanderia',
+      other: '%{count} lavanderie',
     },
     apartmentCount: {
-      one: '%{count} appartamento',
-      other: '%{count} appartamenti',
+      one: '%{count} appartamento',
+      other: '%{count} appartamenti',
     },
   },
   setup: {
@@ -266,7 +266,7 @@ export const manage = {
     },
     acknowledge: 'Prendi in carico',
     resolve: 'Segna come risolto',
-    resolveAll: 'Risolvi le %{reportCount} segnalazioni',
+    resolveAll: 'Segna tutte come risolte',
     resolvedToast: 'Risolto. Chi l’ha segnalato viene informato.',
   },
   feedback: {
@@ -275,6 +275,7 @@ export const manage = {
     empty: 'Ancora nessuna valutazione',
     emptyHint: 'Gli inquilini valutano la pulizia al check-out. Le risposte compaiono qui.',
     rating: '%{rating} su 5 stelle',
+    average: 'pulizia nelle ultime %{entryCount} valutazioni',
     noComment: 'Nessun commento',
     roomNotClean: 'locale non lasciato pulito',
     machinesNotEmptied: 'macchine non svuotate',

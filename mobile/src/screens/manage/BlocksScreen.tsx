@@ -25,7 +25,7 @@ export function BlocksScreen({ navigation, route, membership }: ManageScreenProp
   const blocks = useBlocks(membership.buildingId);
   const [selectedBlock, setSelectedBlock] = useState<Schema['Block'] | null>(null);
   const remove = useManageWrite({ write: deleteBlock, onSuccess: () => setSelectedBlock(null) });
-  const describeBlock = (block: Schema['Block']) => joinLabels(formatPeriod(block), block.roomName);
+  const describeBlock = (block: Schema['Block']) => `${formatPeriod(block)}\n${block.roomName}`;
 
   return (
     <>

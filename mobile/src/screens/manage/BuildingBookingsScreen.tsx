@@ -8,6 +8,7 @@ import { EmptyState, ListScreen, SectionHeading, Sheet, showToast, StackHeader }
 import { getServerTime } from '../../context/serverClock';
 import { useManagedBookings } from '../../hooks/useManageQueries';
 import { useTranslation } from '../../locales';
+import { spacing } from '../../theme';
 import { getLocalDate } from '../../utils/calendar';
 import { capitalize, formatRelativeDate } from '../../utils/format';
 
@@ -27,6 +28,7 @@ export function BuildingBookingsScreen({ membership }: ManageScreenProps<'Manage
       <ListScreen
         header={<StackHeader title={t('manage.bookings.title')} subtitle={membership.buildingName} />}
         query={bookings}
+        contentStyle={{ paddingTop: spacing.md }}
         keyExtractor={({ id }) => id}
         renderItem={({ item, index }) => {
           const startsDay = item.date !== bookings.data?.[index - 1]?.date;

@@ -1,3 +1,4 @@
+import { AverageRating } from '../../components/manage/feedback/AverageRating';
 import { FeedbackRow } from '../../components/manage/feedback/FeedbackRow';
 import type { ManageScreenProps } from '../../components/manage/withManagerMembership';
 import { EmptyState, ListScreen, StackHeader } from '../../components/ui';
@@ -13,6 +14,7 @@ export function FeedbackScreen({ membership }: ManageScreenProps<'ManageFeedback
     <ListScreen
       header={<StackHeader title={t('manage.feedback.title')} subtitle={membership.buildingName} />}
       query={feedback}
+      listHeader={<AverageRating entries={feedback.firstPage?.items ?? []} />}
       keyExtractor={({ id }) => id}
       renderItem={({ item, index }) => (
         <FeedbackRow

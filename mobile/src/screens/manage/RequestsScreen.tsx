@@ -15,6 +15,7 @@ import {
 import { useBuildingFixedRequests } from '../../hooks/useManageQueries';
 import { useTranslation } from '../../locales';
 import { joinLabels } from '../../schedule/labels';
+import { spacing } from '../../theme';
 import { capitalize, formatTimeRange, formatWeekday } from '../../utils/format';
 import { formatApartment } from '../../utils/manageText';
 
@@ -29,6 +30,7 @@ export function RequestsScreen({ membership }: ManageScreenProps<'ManageRequests
       <ListScreen
         header={<StackHeader title={t('manage.requests.title')} subtitle={membership.buildingName} />}
         query={requests}
+        contentStyle={{ paddingTop: spacing.md }}
         keyExtractor={({ id, status }) => `${status} ${id}`}
         renderItem={({ item, index }) => {
           const isPending = item.status === 'pending';

@@ -9,16 +9,8 @@ import { useConflictWrite } from '../../../hooks/useManageWrite';
 import { useTranslation } from '../../../locales';
 import { convertPeriodToInterval, formatPeriod, WHOLE_DAY, type DateRange } from '../../../utils/blockPeriod';
 import { getLocalDate } from '../../../utils/calendar';
-import {
-  AppText,
-  ChipGroup,
-  ConfirmSheet,
-  FormTextField,
-  Screen,
-  ScreenDiscardGuard,
-  WriteButton,
-} from '../../ui';
-import { AffectedBookings } from '../AffectedBookings';
+import { AppText, ChipGroup, FormTextField, Screen, ScreenDiscardGuard, WriteButton } from '../../ui';
+import { AffectedBookingsSheet } from '../AffectedBookingsSheet';
 import { FieldGroup, FieldStack } from '../FieldStack';
 import { BlockTimeFields } from './BlockTimeFields';
 import { DateRangeCalendar } from './DateRangeCalendar';
@@ -47,7 +39,6 @@ export function BlockForm({ header, rooms, defaultRoom, timezone, onCreated }: B
     write: (body: Schema['BlockInput']) => createBlock(room.id, body),
     onSuccess: onCreated,
   });
-  const count = create.conflicts.length;
 
   const submitForm = (cancelBookings: boolean) =>
     handleSubmit(({ reason }) => {
@@ -70,6 +61,7 @@ export function BlockForm({ header, rooms, defaultRoom, timezone, onCreated }: B
           <AppText
             variant="secondaryStrong"
             color={isDayMissing ? 'error' : 'onSurfaceVariant'}
+            role={isDayMissing ? 'alert' : undefined}
             centered
             aria-live="polite"
           >
@@ -116,18 +108,12 @@ export function BlockForm({ header, rooms, defaultRoom, timezone, onCreated }: B
           error={endsBeforeStart ? t('errors.ends_before_start') : undefined}
         />
       </FieldStack>
-      <ConfirmSheet
-        visible={count > 0}
-        onClose={() => create.setConflicts([])}
-        title={t('manage.affectedTitle', { count })}
+      <AffectedBookingsSheet
+        write={create}
         message={t('manage.blocks.cancels')}
         confirmLabel={t('manage.blocks.cancelAndBlock')}
-        dismissLabel={t('common.back')}
         onConfirm={() => void submitForm(true)}
-        write={create}
-      >
-        <AffectedBookings conflicts={create.conflicts} />
-      </ConfirmSheet>
+      />
       <ScreenDiscardGuard hasUnsavedInput={formState.isDirty} />
     </Screen>
   );

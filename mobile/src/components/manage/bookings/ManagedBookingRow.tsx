@@ -3,7 +3,9 @@ import { useTranslation } from '../../../locales';
 import { joinLabels } from '../../../schedule/labels';
 import { formatTimeRange } from '../../../utils/format';
 import { formatApartment } from '../../../utils/manageText';
+import { SlotTile } from '../../schedule/SlotTile';
 import { ListRow, StatusBadge } from '../../ui';
+import { RowBadges } from '../RowBadges';
 
 type ManagedBookingRowProps = {
   booking: Schema['ManagedBooking'];
@@ -26,11 +28,14 @@ export function ManagedBookingRow({ booking, showsRoom, divider, onPress }: Mana
   const badgeLabel = isCheckedIn ? t('manage.bookings.checkedIn') : fixedLabel;
   return (
     <ListRow
+      leading={<SlotTile kind="taken" apartmentLabel={booking.apartmentLabel} />}
       title={title}
       subtitle={subtitle}
-      trailing={
+      details={
         badgeLabel !== undefined && (
-          <StatusBadge label={badgeLabel} tone={isCheckedIn ? 'primary' : 'neutral'} />
+          <RowBadges>
+            <StatusBadge label={badgeLabel} tone={isCheckedIn ? 'primary' : 'neutral'} />
+          </RowBadges>
         )
       }
       accessibilityLabel={joinLabels(title, subtitle, badgeLabel)}

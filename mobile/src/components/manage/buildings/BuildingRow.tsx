@@ -1,15 +1,16 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 
 import type { Schema } from '../../../api/types';
 import { useTranslation } from '../../../locales';
 import { joinLabels } from '../../../schedule/labels';
-import { spacing } from '../../../theme';
 import { getNextSetupStep } from '../../../utils/buildingSetup';
 import { IconAvatar, ListRow, StatusBadge } from '../../ui';
+import { RowBadges } from '../RowBadges';
 import { countTasks, TASK_TYPES, TASKS } from './TaskCounts';
 
-/** Below this width the avatar gives way to the name and the badges. */
-const MIN_WIDTH_WITH_AVATAR = 360;
+// One badge fits beside a short name on a wide phone. Otherwise the badges go below it.
+const MIN_INLINE_WIDTH = 375;
+const MAX_INLINE_NAME_LENGTH = 18;
 
 type BuildingRowProps = { building: Schema['Building']; divider: boolean; onPress: () => void };
 
@@ -26,21 +27,19 @@ export function BuildingRow({ building, divider, onPress }: BuildingRowProps) {
     label: t(`manage.tasks.${type}.badge`, { count: countTasks(building, type) }),
     tone: TASKS[type].tone,
   }));
+  const badgeViews = badges.map((badge) => <StatusBadge key={badge.tone} {...badge} />);
+  const fitsBesideName =
+    badges.length === 1 &&
+    building.name.length <= MAX_INLINE_NAME_LENGTH &&
+    width / fontScale >= MIN_INLINE_WIDTH;
 
   return (
     <ListRow
       title={building.name}
       subtitle={subtitle}
-      leading={width / fontScale >= MIN_WIDTH_WITH_AVATAR && <IconAvatar icon="office-building-outline" />}
-      trailing={
-        badges.length > 0 && (
-          <View style={styles.badges}>
-            {badges.map((badge) => (
-              <StatusBadge key={badge.tone} {...badge} />
-            ))}
-          </View>
-        )
-      }
+      leading={<IconAvatar icon="office-building-outline" />}
+      trailing={fitsBesideName && badgeViews}
+      details={!fitsBesideName && badges.length > 0 && <RowBadges>{badgeViews}</RowBadges>}
       accessibilityLabel={joinLabels(building.name, subtitle, ...badges.map(({ label }) => label))}
       chevron
       divider={divider}
@@ -48,5 +47,3 @@ export function BuildingRow({ building, divider, onPress }: BuildingRowProps) {
     />
   );
 }
-
-const styles = StyleSheet.create({ badges: { alignItems: 'flex-end', gap: spacing.xxs } });

@@ -68,7 +68,7 @@ export function SetupSteps({ building, onSelect }: SetupStepsProps) {
 }
 
 const styles = StyleSheet.create({
-  progress: { alignItems: 'center', gap: spacing.xxs, paddingBottom: spacing.md },
+  progress: { alignItems: 'center', gap: spacing.xxs, paddingVertical: spacing.md },
   title: { marginTop: spacing.sm },
   button: { alignSelf: 'stretch', marginTop: spacing.md },
 });

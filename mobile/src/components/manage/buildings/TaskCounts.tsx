@@ -52,7 +52,7 @@ export function TaskCounts({ buildings, onSelect }: TaskCountsProps) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.md, marginHorizontal: -spacing.xs, marginTop: -spacing.xs },
+  row: { flexDirection: 'row', gap: spacing.md, marginHorizontal: -spacing.xs },
   count: {
     flexShrink: 1,
     borderRadius: radii.field,

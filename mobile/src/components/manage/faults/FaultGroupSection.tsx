@@ -22,7 +22,7 @@ export function FaultGroupSection({ group: { reports }, timezone, onSelect }: Fa
   const { applianceId, applianceName, applianceType, roomName } = reports[0];
   const name = applianceName ?? roomName;
   const count = reports.length;
-  const resolveLabel = t('manage.faults.resolveAll', { reportCount: count });
+  const resolveLabel = t('manage.faults.resolveAll');
   const resolveAll = useManageWrite({
     write: resolveApplianceFaults,
     onSuccess: () => showToast(t('manage.faults.resolvedToast')),

@@ -3,7 +3,8 @@ import { useTranslation } from '../../../locales';
 import { joinLabels } from '../../../schedule/labels';
 import { formatApartment, formatPastDate } from '../../../utils/manageText';
 import { FaultStatusBadge } from '../../problems/FaultStatusBadge';
-import { Icon, ListRow } from '../../ui';
+import { AppText, Icon, ListRow } from '../../ui';
+import { RowBadges } from '../RowBadges';
 
 type FaultRowProps = {
   report: Schema['FaultReport'];
@@ -16,20 +17,29 @@ type FaultRowProps = {
 export function FaultRow({ report, title, timezone, divider, onPress }: FaultRowProps) {
   const t = useTranslation();
   const hasPhoto = report.photoUrl !== undefined;
-  const subtitle = joinLabels(formatApartment(report.apartmentLabel), formatPastDate(report.date, timezone));
+  const origin = joinLabels(formatApartment(report.apartmentLabel), formatPastDate(report.date, timezone));
   return (
     <ListRow
       title={title}
-      subtitle={subtitle}
-      trailing={
+      details={
         <>
-          {hasPhoto && <Icon name="image-outline" size={20} />}
-          <FaultStatusBadge status={report.status} />
+          {report.description !== '' && (
+            <AppText variant="value" numberOfLines={2}>
+              {report.description}
+            </AppText>
+          )}
+          <RowBadges>
+            <FaultStatusBadge status={report.status} />
+            <AppText variant="secondary" color="onSurfaceVariant">
+              {origin}
+            </AppText>
+          </RowBadges>
         </>
       }
+      trailing={hasPhoto && <Icon name="image-outline" size={20} />}
       accessibilityLabel={joinLabels(
         title,
-        subtitle,
+        origin,
         hasPhoto && t('problems.photo.added'),
         t(`problems.status.${report.status}`),
       )}

@@ -3,6 +3,7 @@ import { useTranslation } from '../../../locales';
 import { joinLabels } from '../../../schedule/labels';
 import { formatExpiry, formatInvitationCode, formatRemainingUses } from '../../../utils/invitationText';
 import { IconAvatar, ListRow, StatusBadge } from '../../ui';
+import { RowBadges } from '../RowBadges';
 
 type InvitationRowProps = {
   invitation: Schema['Invitation'];
@@ -43,7 +44,11 @@ export function InvitationRow({ invitation, timezone, divider, onPress }: Invita
       title={code}
       titleColor="onSurfaceVariant"
       subtitle={subtitle}
-      trailing={<StatusBadge label={statusLabel} tone="neutral" />}
+      details={
+        <RowBadges>
+          <StatusBadge label={statusLabel} tone="neutral" />
+        </RowBadges>
+      }
       accessibilityLabel={joinLabels(code, subtitle, statusLabel)}
       divider={divider}
     />

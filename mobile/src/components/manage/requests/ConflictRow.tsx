@@ -4,6 +4,7 @@ import { useState } from 'react';
 import type { Schema } from '../../../api/types';
 import { useTranslation } from '../../../locales';
 import { joinLabels } from '../../../schedule/labels';
+import { capitalize, formatDate, formatTimeRange } from '../../../utils/format';
 import { formatApartment, formatShortInterval } from '../../../utils/manageText';
 import { Button, ListRow, Sheet } from '../../ui';
 import { CancelBookingForm } from '../bookings/CancelBookingForm';
@@ -62,10 +63,15 @@ export function ConflictRow({ divider, ...props }: ConflictProps & { divider: bo
   const t = useTranslation();
   const { conflict } = props;
   const cause = conflict.bookingStatus === 'checked_in' ? 'checked_in' : conflict.type;
+  const explanation = joinLabels(
+    formatApartment(conflict.apartmentLabel),
+    t(`manage.requests.causes.${cause}`),
+  );
   return (
     <ListRow
-      title={formatShortInterval(conflict)}
-      subtitle={joinLabels(formatApartment(conflict.apartmentLabel), t(`manage.requests.causes.${cause}`))}
+      title={capitalize(formatDate(conflict.date, 'short'))}
+      subtitle={`${formatTimeRange(conflict)}\n${explanation}`}
+      accessibilityLabel={joinLabels(formatShortInterval(conflict), explanation)}
       action={<ConflictAction {...props} />}
       divider={divider}
     />

@@ -2,7 +2,6 @@ import { useState } from 'react';
 
 import type { Appliance, Room } from '../../../api/types';
 import { useTranslation } from '../../../locales';
-import { joinLabels } from '../../../schedule/labels';
 import { formatDuration } from '../../../utils/format';
 import { APPLIANCE_ICONS, IconAvatar, ListRow, SectionHeading } from '../../ui';
 import { ApplianceSheet } from './ApplianceSheet';
@@ -23,10 +22,11 @@ export function AppliancesSection({ room }: { room: Room }) {
               <IconAvatar icon={APPLIANCE_ICONS[appliance.type]} tone={isFaulty ? 'warning' : 'neutral'} />
             }
             title={appliance.name}
-            subtitle={joinLabels(
-              isFaulty && t('manage.appliances.faulty'),
-              t('manage.appliances.timer', { duration: formatDuration(appliance.defaultTimerMin) }),
-            )}
+            subtitle={
+              isFaulty
+                ? t('manage.appliances.faulty')
+                : t('manage.appliances.timer', { duration: formatDuration(appliance.defaultTimerMin) })
+            }
             subtitleColor={isFaulty ? 'warning' : undefined}
             chevron
             divider={index > 0}

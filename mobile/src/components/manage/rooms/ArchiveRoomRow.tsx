@@ -5,25 +5,17 @@ import type { Room } from '../../../api/types';
 import { useConflictWrite } from '../../../hooks/useManageWrite';
 import { useTranslation } from '../../../locales';
 import { ConfirmSheet, ListRow } from '../../ui';
-import { AffectedBookings } from '../AffectedBookings';
+import { AffectedBookingsSheet } from '../AffectedBookingsSheet';
 
-/** Asks once, and a second time with the list if archiving would cancel bookings. */
+/** Asks once, and again in a second sheet if archiving would cancel bookings. */
 export function ArchiveRoomRow({ room, onArchived }: { room: Room; onArchived: () => void }) {
   const t = useTranslation();
   const [isConfirming, setConfirming] = useState(false);
   const archive = useConflictWrite({
     write: (cancelBookings: boolean) => archiveRoom(room.id, cancelBookings),
-    onSuccess: () => {
-      setConfirming(false);
-      onArchived();
-    },
+    onSuccess: onArchived,
+    onConflict: () => setConfirming(false),
   });
-  const count = archive.conflicts.length;
-
-  function openConfirmation(): void {
-    archive.setConflicts([]);
-    setConfirming(true);
-  }
 
   return (
     <>
@@ -32,22 +24,23 @@ export function ArchiveRoomRow({ room, onArchived }: { room: Room; onArchived: (
         title={t('manage.rooms.archive')}
         titleColor="error"
         divider
-        onPress={openConfirmation}
+        onPress={() => setConfirming(true)}
       />
       <ConfirmSheet
         visible={isConfirming}
         onClose={() => setConfirming(false)}
-        title={
-          count > 0 ? t('manage.affectedTitle', { count }) : t('manage.archiveTitle', { name: room.name })
-        }
-        message={t(count > 0 ? 'manage.rooms.archiveCancels' : 'manage.rooms.archiveMessage')}
-        confirmLabel={t(count > 0 ? 'manage.rooms.cancelAndArchive' : 'manage.rooms.archive')}
-        dismissLabel={t('common.back')}
-        onConfirm={() => archive.submit(count > 0)}
+        title={t('manage.archiveTitle', { name: room.name })}
+        message={t('manage.rooms.archiveMessage')}
+        confirmLabel={t('manage.rooms.archive')}
+        onConfirm={() => archive.submit(false)}
         write={archive}
-      >
-        <AffectedBookings conflicts={archive.conflicts} />
-      </ConfirmSheet>
+      />
+      <AffectedBookingsSheet
+        write={archive}
+        message={t('manage.rooms.archiveCancels')}
+        confirmLabel={t('manage.rooms.cancelAndArchive')}
+        onConfirm={() => archive.submit(true)}
+      />
     </>
   );
 }

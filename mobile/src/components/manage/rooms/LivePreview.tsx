@@ -32,18 +32,18 @@ export function LivePreview({ query: { data, error, refetch }, openDayCount }: L
   const { slotTimes, unusedMinutes, misfitBookingCount, misfitFixedTimeCount } = data;
   return (
     <FieldStack>
+      {misfitBookingCount > 0 && (
+        <Notice message={t('manage.rooms.misfitBookings', { count: misfitBookingCount })} />
+      )}
+      {misfitFixedTimeCount > 0 && (
+        <Notice message={t('manage.rooms.misfitFixedTimes', { count: misfitFixedTimeCount })} />
+      )}
       <SlotPreview slotTimes={slotTimes} openDayCount={openDayCount} />
       {unusedMinutes > 0 && (
         <Notice
           tone="neutral"
           message={t('manage.rooms.unused', { duration: formatDuration(unusedMinutes) })}
         />
-      )}
-      {misfitBookingCount > 0 && (
-        <Notice message={t('manage.rooms.misfitBookings', { count: misfitBookingCount })} />
-      )}
-      {misfitFixedTimeCount > 0 && (
-        <Notice message={t('manage.rooms.misfitFixedTimes', { count: misfitFixedTimeCount })} />
       )}
     </FieldStack>
   );

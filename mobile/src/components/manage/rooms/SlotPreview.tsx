@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Schema } from '../../../api/types';
 import { useTranslation } from '../../../locales';
-import { radii, spacing, useColors } from '../../../theme';
+import { spacing, useColors } from '../../../theme';
 import { convertTimeToMinutes } from '../../../utils/calendar';
 import { formatTimeRange } from '../../../utils/format';
 import { AppText } from '../../ui';
@@ -10,7 +10,7 @@ import { AppText } from '../../ui';
 const MINUTES_PER_DAY = 24 * 60;
 const AXIS_HOURS = ['00', '06', '12', '18', '24'];
 
-const toDayPercent = (minutes: number) => `${(minutes / MINUTES_PER_DAY) * 100}%` as const;
+const convertToDayPercent = (minutes: number) => `${(minutes / MINUTES_PER_DAY) * 100}%` as const;
 
 function DayTimeline({ slotTimes }: { slotTimes: Schema['SlotTime'][] }) {
   const colors = useColors();
@@ -19,9 +19,9 @@ function DayTimeline({ slotTimes }: { slotTimes: Schema['SlotTime'][] }) {
       <View style={[styles.track, { backgroundColor: colors.surfaceVariant }]}>
         {slotTimes.map(({ startTime, endTime }) => {
           const startMinute = convertTimeToMinutes(startTime);
-          const width = toDayPercent(convertTimeToMinutes(endTime) - startMinute);
+          const width = convertToDayPercent(convertTimeToMinutes(endTime) - startMinute);
           return (
-            <View key={startTime} style={[styles.segment, { left: toDayPercent(startMinute), width }]}>
+            <View key={startTime} style={[styles.segment, { left: convertToDayPercent(startMinute), width }]}>
               <View style={[styles.segmentFill, { backgroundColor: colors.primary }]} />
             </View>
           );
@@ -55,10 +55,12 @@ export function SlotPreview({ slotTimes, openDayCount }: SlotPreviewProps) {
       <DayTimeline slotTimes={slotTimes} />
       <View style={styles.times}>
         {slotTimes.map((slotTime) => (
-          <View key={slotTime.startTime} style={[styles.time, { backgroundColor: colors.primaryContainer }]}>
-            <AppText variant="badge" color="primary" style={styles.timeText}>
-              {formatTimeRange(slotTime)}
-            </AppText>
+          <View key={slotTime.startTime} style={styles.timeCell}>
+            <View style={[styles.time, { backgroundColor: colors.primaryContainer }]}>
+              <AppText variant="badge" color="primary" centered>
+                {formatTimeRange(slotTime)}
+              </AppText>
+            </View>
           </View>
         ))}
       </View>
@@ -67,7 +69,7 @@ export function SlotPreview({ slotTimes, openDayCount }: SlotPreviewProps) {
 }
 
 const styles = StyleSheet.create({
-  preview: { gap: spacing.sm },
+  preview: { gap: spacing.sm, paddingTop: spacing.xs },
   summary: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -80,7 +82,7 @@ const styles = StyleSheet.create({
   segment: { position: 'absolute', top: spacing.xxs, bottom: spacing.xxs, paddingHorizontal: 1 },
   segmentFill: { flex: 1, borderRadius: spacing.xxs },
   axis: { flexDirection: 'row', justifyContent: 'space-between' },
-  times: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xxs },
-  time: { borderRadius: radii.round, paddingHorizontal: spacing.sm, paddingVertical: 6 },
-  timeText: { fontVariant: ['tabular-nums'] },
+  times: { flexDirection: 'row', flexWrap: 'wrap', margin: -2 },
+  timeCell: { minWidth: '33.3%', padding: 2 },
+  time: { borderRadius: spacing.xs, paddingVertical: 6 },
 });
