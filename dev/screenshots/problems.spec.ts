@@ -28,6 +28,7 @@ test('the report form', async ({ scenario, browser, openApp, t }) => {
   await page
     .getByRole('textbox', { name: t('problems.description.label') })
     .fill('Stops and shows error F11.');
+  await page.getByRole('heading', { name: t('problems.where') }).scrollIntoViewIfNeeded();
   await capture(page, 'problems-form-already-reported');
 
   await page.getByRole('radio', { name: 'Washer 2' }).click();

@@ -1,6 +1,7 @@
-import { NOTIFICATION_SETTINGS_KEY, type NotificationSettings } from '../src/standIns/notificationsSettings';
+import type { NotificationSettings } from '../src/standIns/notificationsSettings';
 import { capture, expect, setOffline, test, type Page } from '../support';
 import { getButton, openTab } from '../support/accountSteps';
+import { createNotificationOptions } from '../support/session';
 
 /** Presses the row that starts with `rowTitle`, and captures the sheet or screen with `heading`. */
 async function captureDestination(
@@ -29,7 +30,7 @@ test('the list and its sheets', async ({ scenario, openApp, t }) => {
     ['settings.reminders.lead', 'settings.reminders.lead', 'settings-reminder-lead'],
     ['settings.signOut.action', 'settings.signOut.title', 'settings-sign-out'],
     ['settings.deleteAccount.action', 'settings.deleteAccount.title', 'settings-delete-account'],
-    ['settings.buildings.join', 'settings.buildings.join', 'settings-join-another'],
+    ['settings.buildings.join', 'entry.join.anotherTitle', 'settings-join-another'],
     ['settings.stored.title', 'settings.stored.title', 'settings-stored'],
   ] as const;
   for (const [rowKey, headingKey, name] of destinations) {
@@ -83,8 +84,7 @@ test('missing permissions', async ({ scenario, openApp, t }) => {
     ['inexact', { status: 'granted', exactAlarmsGranted: false }],
   ] satisfies [string, Partial<NotificationSettings>][];
   for (const [name, settings] of states) {
-    const localStorage = { [NOTIFICATION_SETTINGS_KEY]: JSON.stringify(settings) };
-    const page = await openApp(scenario.tenant, { localStorage });
+    const page = await openApp(scenario.tenant, createNotificationOptions(settings));
     await openTab(page, t, 'Settings');
     await getButton(page, t('settings.permission.title')).evaluate((row) =>
       row.scrollIntoView({ block: 'center' }),

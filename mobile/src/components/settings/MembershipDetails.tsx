@@ -37,9 +37,8 @@ export function MembershipDetails({ membership, onClose }: MembershipDetailsProp
       {apartmentLabel !== '' && (
         <ListRow
           icon="door"
-          title={t('entry.join.apartment')}
+          title={t('common.apartment', { label: apartmentLabel })}
           subtitle={t('settings.buildings.apartmentHint')}
-          value={apartmentLabel}
           divider
         />
       )}

@@ -23,8 +23,8 @@ export const entry = {
     resent: 'Ein neuer Code ist unterwegs.',
   },
   join: {
-    title: 'Liegenschaft beitreten',
-    description: 'Den Code erhalten Sie von Ihrer Verwaltung.',
+    title: 'Ihre Liegenschaft',
+    description: 'Treten Sie mit dem Code Ihrer Verwaltung bei.',
     code: 'Einladungscode',
     codeIncomplete: 'Geben Sie alle 8 Zeichen ein.',
     name: 'Ihr Name',
@@ -34,6 +34,7 @@ export const entry = {
     apartmentHint: 'Nachbarn sehen sie bei Ihren Waschzeiten. Die Verwaltung kann das Feld leer lassen.',
     apartmentRequired: 'Geben Sie Ihre Wohnung an, wie im Mietvertrag.',
     submit: 'Beitreten',
+    anotherTitle: 'Weitere Liegenschaft',
   },
   sharedLimit: {
     title: 'Gemeinsame Wochenlimite',

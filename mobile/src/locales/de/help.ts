@@ -31,7 +31,7 @@ export const help = {
     },
   },
   support: {
-    title: 'Support schreiben',
+    title: 'Support fragen',
     hint: 'Bei Fragen zur App',
     description: 'Die Antwort geht an %{email}.',
     label: 'Ihre Nachricht',

@@ -47,5 +47,5 @@ export const problems = {
     dirty: 'verschmutzt',
     other: 'anderes Problem',
   },
-  checkFields: 'Prüfen Sie oben die markierten Felder.',
+  checkFields: 'Prüfen Sie Ihre Angaben.',
 };

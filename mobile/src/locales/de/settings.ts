@@ -5,7 +5,7 @@ export const settings = {
   reminders: {
     heading: 'Erinnerungen und Wecker',
     title: 'Erinnerungen',
-    delivery: 'Per E-Mail und in der App, solange sie offen ist. Hinweise auf freie Waschzeiten ebenso.',
+    delivery: 'Per E-Mail und in der offenen App. Das gilt auch für die Warteliste.',
     lead: 'Erinnern',
     leadDescription: 'Wie lange vor jeder Waschzeit?',
   },
@@ -21,32 +21,32 @@ export const settings = {
     },
     requestable: {
       value: 'Aus',
-      hint: 'Zum Erlauben tippen, damit Timer klingeln',
+      hint: 'Erlauben, damit Timer klingeln',
     },
     denied: {
       value: 'Blockiert',
-      hint: 'Timer klingeln nicht. Tippen öffnet die Systemeinstellungen',
+      hint: 'Timer bleiben stumm. Zum Ändern tippen',
     },
     channel_blocked: {
       value: 'Teils aus',
-      hint: 'Timer oder Wecker sind stumm. Tippen öffnet die Systemeinstellungen',
+      hint: 'Timer oder Wecker stumm. Zum Ändern tippen',
     },
     inexact: {
       value: 'Verzögert',
-      hint: 'Tippen und Wecker erlauben, damit Timer pünktlich klingeln',
+      hint: 'Für pünktliche Timer tippen',
     },
   },
   buildings: {
     heading: 'Ihre Liegenschaften',
     join: 'Weiterer Liegenschaft beitreten',
-    apartmentHint: 'Die Verwaltung kann sie korrigieren',
+    apartmentHint: 'Die Verwaltung kann sie ändern',
     role: 'Rolle',
   },
   leave: {
     action: 'Liegenschaft verlassen',
     title: 'Liegenschaft verlassen?',
     message:
-      'Ihre kommenden Reservationen in %{building} werden storniert, fixe Waschzeiten und Hinweise enden. Für die Rückkehr brauchen Sie einen Einladungscode.',
+      '%{building}: Ihre kommenden Reservationen werden storniert, fixe Waschzeiten und Wartelistenplätze enden. Für die Rückkehr brauchen Sie einen Einladungscode.',
     done: 'Sie haben %{building} verlassen.',
   },
   accountHeading: 'Datenschutz und Konto',
@@ -59,9 +59,9 @@ export const settings = {
     action: 'Konto löschen',
     title: 'Konto löschen?',
     message:
-      'Sie verlassen alle Liegenschaften, kommende Reservationen werden storniert. Name, E-Mail-Adresse, Fotos und Support-Nachrichten werden gelöscht. Frühere Reservationen, Rückmeldungen und Meldungen bleiben ohne Bezug zu Ihnen. Das lässt sich nicht rückgängig machen.',
+      'Sie verlassen alle Liegenschaften, kommende Reservationen entfallen. Name, E-Mail, Fotos und Nachrichten werden endgültig gelöscht. Verlauf, Rückmeldungen und Meldungen bleiben anonym erhalten.',
     onlyManager:
-      'Nur Sie verwalten %{buildings}. Laden Sie zuerst jemanden zur Verwaltung ein, sonst kann dort niemand verwalten, bis der Support den Zugang wiederherstellt.',
+      'Nur Sie verwalten %{buildings}. Laden Sie zuerst eine Nachfolge ein, sonst hilft nur noch der Support.',
     moreBuildings: '%{names} und %{count} weitere',
     done: 'Ihr Konto wurde gelöscht.',
   },
@@ -103,14 +103,14 @@ export const settings = {
       },
       support: {
         title: 'Nachrichten an den Support',
-        text: 'Sie gehen mit Ihrem Namen und Ihrer Adresse per E-Mail an den Support, damit Sie Antwort erhalten.',
+        text: 'Sie gehen mit Name, Sprache und Adresse per E-Mail an den Support, damit Sie Antwort erhalten.',
       },
       email: {
         title: 'E-Mail-Adresse',
-        text: 'Für Anmeldung, Erinnerungen und Hinweise. Eine Mitteilung bleibt nur bis zum Versand gespeichert.',
+        text: 'Für die Anmeldung und für Mitteilungen. Eine Mitteilung bleibt nur bis zum Versand gespeichert.',
       },
       preferences: {
-        title: 'Einstellungen und Hinweise',
+        title: 'Einstellungen und Warteliste',
         text: 'Sprache, Erinnerungen und die Waschzeiten, auf die Sie warten.',
       },
       access: {

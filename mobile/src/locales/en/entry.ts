@@ -34,6 +34,7 @@ export const entry = {
     apartmentHint: 'Neighbours see it on your slots. Managers can leave it empty.',
     apartmentRequired: 'Enter your apartment, as on your lease.',
     submit: 'Join',
+    anotherTitle: 'Another building',
   },
   sharedLimit: {
     title: 'You share the weekly limit',

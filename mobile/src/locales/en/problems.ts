@@ -47,5 +47,5 @@ export const problems = {
     dirty: 'dirty',
     other: 'other problem',
   },
-  checkFields: 'Check the marked fields above.',
+  checkFields: 'Check the marked fields.',
 };

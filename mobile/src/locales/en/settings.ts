@@ -33,7 +33,7 @@ export const settings = {
     },
     inexact: {
       value: 'May be late',
-      hint: 'Tap to allow alarms and reminders, so that timers ring on time',
+      hint: 'Tap to let timers ring on time',
     },
   },
   buildings: {
@@ -59,9 +59,9 @@ export const settings = {
     action: 'Delete account',
     title: 'Delete your account?',
     message:
-      'You leave every building and your upcoming bookings are cancelled. Your name, email address, photos and support messages are deleted. Past bookings, feedback and reports stay, with no link to you. This cannot be undone.',
+      'You leave every building and your upcoming bookings are cancelled. Your name, email address, photos and messages are deleted for good. Past bookings, feedback and reports stay, with no link to you.',
     onlyManager:
-      'You are the only manager of %{buildings}. Invite another manager first, or nobody can manage there until support restores access.',
+      'You are the only manager of %{buildings}. Invite another manager first, or only support can restore access.',
     moreBuildings: '%{names} and %{count} more',
     done: 'Your account has been deleted.',
   },
@@ -103,7 +103,7 @@ export const settings = {
       },
       support: {
         title: 'Messages to support',
-        text: 'They are emailed to support with your name and address, so that you get an answer.',
+        text: 'They are emailed to support with your name, language and address, so that you get an answer.',
       },
       email: {
         title: 'Email address',

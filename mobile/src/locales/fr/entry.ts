@@ -23,8 +23,8 @@ export const entry = {
     resent: 'Un nouveau code est en route.',
   },
   join: {
-    title: 'Rejoindre votre immeuble',
-    description: 'Votre gérance vous remet le code.',
+    title: 'Votre immeuble',
+    description: 'Rejoignez-le avec le code remis par votre gérance.',
     code: 'Code d’invitation',
     codeIncomplete: 'Saisissez les 8 caractères.',
     name: 'Votre nom',
@@ -34,6 +34,7 @@ export const entry = {
     apartmentHint: 'Vos voisins le voient sur vos créneaux. La gérance peut laisser ce champ vide.',
     apartmentRequired: 'Indiquez votre appartement, comme sur votre bail.',
     submit: 'Rejoindre',
+    anotherTitle: 'Autre immeuble',
   },
   sharedLimit: {
     title: 'Limite hebdomadaire commune',

@@ -47,5 +47,5 @@ export const problems = {
     dirty: 'saleté',
     other: 'autre problème',
   },
-  checkFields: 'Vérifiez les champs signalés ci-dessus.',
+  checkFields: 'Vérifiez vos indications.',
 };

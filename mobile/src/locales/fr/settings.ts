@@ -5,7 +5,7 @@ export const settings = {
   reminders: {
     heading: 'Rappels et alarmes',
     title: 'Rappels',
-    delivery: 'Par e-mail, et dans l’app quand elle est ouverte. Les alertes de créneau aussi.',
+    delivery: 'Par e-mail et dans l’app ouverte, comme pour la liste d’attente.',
     lead: 'Me rappeler',
     leadDescription: 'Combien de temps avant chaque créneau ?',
   },
@@ -17,23 +17,23 @@ export const settings = {
     title: 'Notifications',
     granted: {
       value: 'Autorisées',
-      hint: 'Les minuteurs sonnent même si l’app est fermée',
+      hint: 'Les minuteurs sonnent, app fermée',
     },
     requestable: {
       value: 'Désactivées',
-      hint: 'Touchez pour les autoriser et entendre les minuteurs',
+      hint: 'À autoriser pour les minuteurs',
     },
     denied: {
       value: 'Bloquées',
-      hint: 'Les minuteurs ne sonnent pas. Touchez pour ouvrir les réglages',
+      hint: 'Minuteurs muets. Touchez pour modifier',
     },
     channel_blocked: {
       value: 'En partie',
-      hint: 'Minuteurs ou alarmes coupés. Touchez pour ouvrir les réglages',
+      hint: 'Minuteurs ou alarmes muets. Touchez pour modifier',
     },
     inexact: {
       value: 'Retardées',
-      hint: 'Touchez pour autoriser les alarmes et sonner à l’heure',
+      hint: 'Touchez pour sonner à l’heure',
     },
   },
   buildings: {
@@ -46,7 +46,7 @@ export const settings = {
     action: 'Quitter l’immeuble',
     title: 'Quitter cet immeuble ?',
     message:
-      'Vos prochaines réservations à %{building} seront annulées, vos créneaux fixes et alertes prendront fin. Pour revenir, il vous faudra un code d’invitation.',
+      '%{building} : vos prochaines réservations seront annulées, vos créneaux fixes et places en liste d’attente prendront fin. Pour revenir, il vous faudra un code d’invitation.',
     done: 'Vous avez quitté %{building}.',
   },
   accountHeading: 'Données et compte',
@@ -59,9 +59,9 @@ export const settings = {
     action: 'Supprimer le compte',
     title: 'Supprimer votre compte ?',
     message:
-      'Vous quittez tous vos immeubles et vos prochaines réservations sont annulées. Nom, adresse e-mail, photos et messages au support sont supprimés. Réservations passées, avis et signalements restent, sans lien avec vous. C’est irréversible.',
+      'Vous quittez vos immeubles et vos réservations sont annulées. Nom, e-mail, photos et messages sont effacés pour toujours. Historique, avis et signalements restent, anonymes.',
     onlyManager:
-      'Personne d’autre ne gère %{buildings}. Invitez d’abord une autre personne, sinon la gestion sera impossible jusqu’à ce que le support rétablisse l’accès.',
+      'Personne d’autre ne gère %{buildings}. Invitez d’abord quelqu’un, sinon seul le support pourra aider.',
     moreBuildings: '%{names} et %{count} de plus',
     done: 'Votre compte a été supprimé.',
   },
@@ -103,14 +103,14 @@ export const settings = {
       },
       support: {
         title: 'Messages au support',
-        text: 'Ils sont envoyés par e-mail avec votre nom et votre adresse, pour que l’on puisse vous répondre.',
+        text: 'Ils sont envoyés par e-mail avec votre nom, votre langue et votre adresse, pour vous répondre.',
       },
       email: {
         title: 'Adresse e-mail',
         text: 'Pour la connexion, les rappels et les alertes. Une notification n’est conservée que jusqu’à son envoi.',
       },
       preferences: {
-        title: 'Réglages et alertes',
+        title: 'Réglages et liste d’attente',
         text: 'Langue, rappels et créneaux que vous attendez.',
       },
       access: {

@@ -23,8 +23,8 @@ export const entry = {
     resent: 'Un nuovo codice è in arrivo.',
   },
   join: {
-    title: 'Entri nel Suo stabile',
-    description: 'Il codice Le viene dato dall’amministrazione.',
+    title: 'Il Suo stabile',
+    description: 'Entri con il codice ricevuto dall’amministrazione.',
     code: 'Codice d’invito',
     codeIncomplete: 'Inserisca tutti gli 8 caratteri.',
     name: 'Il Suo nome',
@@ -34,6 +34,7 @@ export const entry = {
     apartmentHint: 'I vicini lo vedono sui Suoi turni. L’amministrazione può lasciarlo vuoto.',
     apartmentRequired: 'Indichi il Suo appartamento, come nel contratto.',
     submit: 'Entra',
+    anotherTitle: 'Un altro stabile',
   },
   sharedLimit: {
     title: 'Limite settimanale condiviso',

@@ -47,5 +47,5 @@ export const problems = {
     dirty: 'sporco',
     other: 'altro problema',
   },
-  checkFields: 'Controlli i campi indicati sopra.',
+  checkFields: 'Controlli i dati inseriti.',
 };

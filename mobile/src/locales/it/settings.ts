@@ -5,7 +5,7 @@ export const settings = {
   reminders: {
     heading: 'Promemoria e sveglie',
     title: 'Promemoria',
-    delivery: 'Per e-mail e nell’app quando è aperta. Lo stesso vale per gli avvisi sui turni.',
+    delivery: 'Per e-mail e nell’app aperta, come per la lista d’attesa.',
     lead: 'Ricordami',
     leadDescription: 'Quanto tempo prima di ogni turno?',
   },
@@ -21,19 +21,19 @@ export const settings = {
     },
     requestable: {
       value: 'Disattivate',
-      hint: 'Tocchi per consentirle e sentire i timer',
+      hint: 'Da consentire per i timer',
     },
     denied: {
       value: 'Bloccate',
-      hint: 'I timer non suonano. Tocchi per aprire le impostazioni',
+      hint: 'Timer muti. Tocchi per modificare',
     },
     channel_blocked: {
       value: 'In parte',
-      hint: 'Timer o sveglie silenziati. Tocchi per aprire le impostazioni',
+      hint: 'Timer o sveglie muti. Tocchi per modificare',
     },
     inexact: {
       value: 'In ritardo',
-      hint: 'Tocchi per consentire le sveglie e suonare in orario',
+      hint: 'Tocchi per timer puntuali',
     },
   },
   buildings: {
@@ -46,7 +46,7 @@ export const settings = {
     action: 'Lascia lo stabile',
     title: 'Lasciare questo stabile?',
     message:
-      'Le Sue prossime prenotazioni in %{building} saranno annullate, turni fissi e avvisi termineranno. Per tornare servirà un codice d’invito.',
+      '%{building}: le Sue prossime prenotazioni saranno annullate, turni fissi e posti in lista d’attesa termineranno. Per tornare servirà un codice d’invito.',
     done: 'Ha lasciato %{building}.',
   },
   accountHeading: 'Privacy e account',
@@ -59,9 +59,9 @@ export const settings = {
     action: 'Elimina l’account',
     title: 'Eliminare l’account?',
     message:
-      'Lascia tutti gli stabili e le prossime prenotazioni sono annullate. Nome, indirizzo e-mail, foto e messaggi al supporto sono eliminati. Prenotazioni passate, valutazioni e segnalazioni restano, senza legame con Lei. L’operazione è irreversibile.',
+      'Lascia tutti gli stabili e le prenotazioni sono annullate. Nome, e-mail, foto e messaggi sono eliminati per sempre. Storico, valutazioni e segnalazioni restano in forma anonima.',
     onlyManager:
-      'Solo Lei amministra %{buildings}. Inviti prima un’altra persona, altrimenti nessuno potrà farlo finché il supporto non ripristina l’accesso.',
+      'Solo Lei amministra %{buildings}. Inviti prima un’altra persona, altrimenti potrà aiutare solo il supporto.',
     moreBuildings: '%{names} e %{count} in più',
     done: 'Il Suo account è stato eliminato.',
   },
@@ -103,14 +103,14 @@ export const settings = {
       },
       support: {
         title: 'Messaggi al supporto',
-        text: 'Sono inviati per e-mail con il Suo nome e indirizzo, per poterle rispondere.',
+        text: 'Sono inviati per e-mail con nome, lingua e indirizzo, per poterle rispondere.',
       },
       email: {
         title: 'Indirizzo e-mail',
         text: 'Per accesso, promemoria e avvisi. Una notifica è conservata solo fino all’invio.',
       },
       preferences: {
-        title: 'Impostazioni e avvisi',
+        title: 'Impostazioni e lista d’attesa',
         text: 'Lingua, promemoria e turni che sta aspettando.',
       },
       access: {

@@ -6,7 +6,7 @@ export function JoinAnotherScreen({ navigation }: RootScreenProps<'JoinAnother'>
   const t = useTranslation();
   return (
     <JoinForm
-      title={t('settings.buildings.join')}
+      title={t('entry.join.anotherTitle')}
       onJoined={() => navigation.popTo('Tabs', { screen: 'Schedule' })}
     />
   );

@@ -13,6 +13,7 @@ import { buildRoom } from '../../../test/fixtures';
 import { advanceTime, navigateTo, renderApp } from '../../../test/renderApp';
 import { ApiError } from '../../api/apiError';
 import { checkConnection } from '../../api/health';
+import { httpClient } from '../../api/httpClient';
 import type { Schema } from '../../api/types';
 import { translate } from '../../locales';
 
@@ -157,6 +158,16 @@ describe('photo', () => {
     await sendReport();
 
     expect(getSentForms()[0]).toHaveProperty('photo');
+  });
+
+  test('an upload has a longer timeout than other requests', async () => {
+    const request = jest.spyOn(httpClient, 'request');
+    await addPhoto();
+    await sendReport();
+
+    expect(request).toHaveBeenCalledWith(
+      expect.objectContaining({ method: 'post', url: '/faults', timeout: 60_000 }),
+    );
   });
 
   test('a removed photo is not sent', async () => {

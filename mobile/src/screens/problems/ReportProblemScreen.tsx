@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { listOwnFaults } from '../../api/faults';
 import { FaultReportFields } from '../../components/problems/FaultReportFields';
@@ -9,6 +10,7 @@ import {
   Button,
   EmptyState,
   ListScreen,
+  Notice,
   QueryContent,
   ScreenDiscardGuard,
   SectionHeading,
@@ -20,6 +22,7 @@ import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { useRoom } from '../../hooks/useRoom';
 import { useTranslation } from '../../locales';
 import type { RootScreenProps } from '../../navigation/routes';
+import { spacing } from '../../theme';
 
 export function ReportProblemScreen({ navigation, route }: RootScreenProps<'ReportProblem'>) {
   const t = useTranslation();
@@ -42,11 +45,7 @@ export function ReportProblemScreen({ navigation, route }: RootScreenProps<'Repo
     room.data && (
       <>
         {/* On a small phone the field with the error can be scrolled out of view. */}
-        {hasFieldErrors && (
-          <AppText variant="secondary" color="error" centered>
-            {t('problems.checkFields')}
-          </AppText>
-        )}
+        {hasFieldErrors && <Notice tone="error" message={t('problems.checkFields')} style={styles.notice} />}
         <WriteButton label={t('problems.send')} write={write} onPress={submitForm} />
       </>
     )
@@ -90,3 +89,5 @@ export function ReportProblemScreen({ navigation, route }: RootScreenProps<'Repo
     </>
   );
 }
+
+const styles = StyleSheet.create({ notice: { marginBottom: spacing.xxs } });
