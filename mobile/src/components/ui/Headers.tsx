@@ -1,16 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useTranslation } from '../../locales';
-import { GUTTER, sizes, spacing } from '../../theme';
+import { DISPLAY_MAX_FONT_SCALE, GUTTER, sizes, spacing } from '../../theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { RoundButton } from './RoundButton';
 import { Touchable } from './Touchable';
 
-/** A longer title, such as a room's name, would break inside a word at the large size. */
-const MAX_LARGE_TITLE_LENGTH = 18;
+const LARGE_TITLE_CHARACTER_WIDTH = 16;
+
+/** Estimates whether `title` fits on one line at the large size; a long word would break in the middle. */
+function useFitsLargeTitle(title: string, controlCount: number): boolean {
+  const { width, fontScale } = useWindowDimensions();
+  const titleWidth = title.length * LARGE_TITLE_CHARACTER_WIDTH * Math.min(fontScale, DISPLAY_MAX_FONT_SCALE);
+  return titleWidth <= width - 2 * GUTTER - controlCount * (sizes.touchTarget + spacing.sm);
+}
 
 type TabHeaderProps = {
   title: string;
@@ -24,6 +30,7 @@ type TabHeaderProps = {
 
 /** The large title of a tab. */
 export function TabHeader({ title, overline, selector, action }: TabHeaderProps) {
+  const fitsLargeTitle = useFitsLargeTitle(title, [selector, action].filter(Boolean).length);
   const texts = (
     <View>
       {overline ? (
@@ -33,7 +40,7 @@ export function TabHeader({ title, overline, selector, action }: TabHeaderProps)
       ) : null}
       <View style={styles.titleLine}>
         <AppText
-          variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'}
+          variant={fitsLargeTitle ? 'title' : 'heading'}
           role="heading"
           numberOfLines={2}
           style={styles.title}
