@@ -1,6 +1,6 @@
 import type { Translate, TranslationKey } from '../../mobile/src/locales/catalog';
 import { capture, expect, type Page, type Scenario, setOffline, test } from '../support';
-import { createNotificationOptions, getStartButton, getSystemNotifications } from '../support/session';
+import { createNotificationOptions, getStartButton } from '../support/session';
 
 const RUNNING_SLOT = '2027-01-11 09:00';
 const NEXT_SLOT = '2027-01-11 11:00';
@@ -19,9 +19,15 @@ async function openSummary(
   await expect(getButton(page, t, 'common.back')).toBeVisible();
 }
 
+/** Scrolls back first: on a small phone, clicking a row scrolls it into view. */
+async function captureScreen(page: Page, name: string) {
+  await page.evaluate(() => document.querySelectorAll('div').forEach((element) => (element.scrollTop = 0)));
+  await capture(page, name);
+}
+
 async function captureSheet(page: Page, name: string) {
   await expect(page.getByRole('dialog')).toBeInViewport({ ratio: 1 });
-  await capture(page, name);
+  await captureScreen(page, name);
 }
 
 async function closeSheet(page: Page, t: Translate) {
@@ -29,10 +35,8 @@ async function closeSheet(page: Page, t: Translate) {
   await expect(page.getByRole('dialog', { includeHidden: true })).toHaveCount(0);
 }
 
-/** Removes the stand-in's banners and waits until the toast has gone. */
-async function clearOverlays(page: Page, toastText?: string) {
+async function hideSystemNotifications(page: Page) {
   await page.addStyleTag({ content: '[data-testid="system-notification"] { display: none }' });
-  if (toastText) await expect(page.locator('[aria-live]').getByText(toastText, { exact: true })).toBeHidden();
 }
 
 async function startSession({ tenant, neighbour, getAppliance }: Scenario) {
@@ -44,7 +48,7 @@ test('before check-in', async ({ scenario, clock, openApp, t }) => {
   await scenario.tenant.bookSlot(NEXT_SLOT);
   const page = await openApp(scenario.tenant);
   await expect(page.getByText(t('session.summary.next', { room: 'Laundry A' }))).toBeVisible();
-  await capture(page, 'session-summary-next');
+  await captureScreen(page, 'session-summary-next');
 
   await openSummary(page, t);
   await page.getByRole('button', { name: t('session.alarm.title') }).click();
@@ -52,23 +56,23 @@ test('before check-in', async ({ scenario, clock, openApp, t }) => {
   await captureSheet(page, 'session-alarm');
   await getButton(page, t, 'session.alarm.set').click();
   await expect(page.getByRole('dialog', { includeHidden: true })).toHaveCount(0);
-  await capture(page, 'session-upcoming');
+  await captureScreen(page, 'session-upcoming');
 
-  await clearOverlays(page);
+  await hideSystemNotifications(page);
   await clock.setTime('2027-01-11 10:50');
   await expect(getButton(page, t, 'session.checkIn.action')).toBeEnabled();
-  await capture(page, 'session-check-in-open');
+  await captureScreen(page, 'session-check-in-open');
   await getButton(page, t, 'common.back').click();
   await expect(
     page.getByText(t('session.summary.checkInBy', { time: '11:30' }), { exact: true }),
   ).toBeVisible();
-  await capture(page, 'session-summary-check-in');
+  await captureScreen(page, 'session-summary-check-in');
 
   await openSummary(page, t);
   await clock.setTime('2027-01-11 11:04');
   await setOffline(page, true);
   await expect(page.getByText(t('session.status.notCheckedIn', { closes: '11:30' }))).toBeVisible();
-  await capture(page, 'session-offline-not-checked-in');
+  await captureScreen(page, 'session-offline-not-checked-in');
 });
 
 test('cancelling', async ({ scenario, openApp, t }) => {
@@ -76,7 +80,7 @@ test('cancelling', async ({ scenario, openApp, t }) => {
   const page = await openApp(scenario.tenant);
   await openSummary(page, t);
   await expect(page.getByText('Washer 1')).toBeVisible();
-  await capture(page, 'session-days-ahead');
+  await captureScreen(page, 'session-days-ahead');
 
   await getButton(page, t, 'session.cancel.action').click();
   await captureSheet(page, 'session-cancel');
@@ -85,20 +89,20 @@ test('cancelling', async ({ scenario, openApp, t }) => {
     .getByRole('button', { name: t('session.cancel.action') })
     .click();
   await expect(page.getByRole('dialog', { includeHidden: true })).toHaveCount(0);
-  await capture(page, 'session-cancelled');
+  await captureScreen(page, 'session-cancelled');
 });
 
 test('timers', async ({ scenario, clock, openApp, t }) => {
   await startSession(scenario);
   const page = await openApp(scenario.tenant);
   await expect(page.getByText(t('session.summary.slotUntil', { time: '11:00' }))).toBeVisible();
-  await capture(page, 'session-summary-running');
+  await captureScreen(page, 'session-summary-running');
 
   await openSummary(page, t);
   await getStartButton(page, t, 'Washer 1', 45).click();
   await clock.advanceMinutes(17);
   await expect(page.getByText(/^27:\d\d$/).last()).toBeVisible();
-  await capture(page, 'session-running');
+  await captureScreen(page, 'session-running');
 
   await page.getByRole('button', { name: /^Dryer,/ }).click();
   await page.getByRole('radio').nth(3).click();
@@ -112,31 +116,32 @@ test('timers', async ({ scenario, clock, openApp, t }) => {
   await closeSheet(page, t);
 
   await clock.setTime('2027-01-11 10:28');
-  await expect(getSystemNotifications(page)).toBeVisible();
-  await capture(page, 'session-timer-rings');
-  await clearOverlays(page, t('session.timer.done', { appliance: 'Washer 1' }));
-  await capture(page, 'session-timer-finished');
+  const toast = page.locator('[aria-live]').getByText(t('session.timer.done', { appliance: 'Washer 1' }));
+  await expect(toast).toBeVisible();
+  await expect(toast).toBeHidden();
+  await hideSystemNotifications(page);
+  await captureScreen(page, 'session-timer-finished');
   await setOffline(page, true);
   await expect(page.getByText(t('session.checkOut.offline'))).toBeVisible();
-  await capture(page, 'session-offline');
+  await captureScreen(page, 'session-offline');
 
   await setOffline(page, false);
   await getStartButton(page, t, 'Dryer', 50).click();
   await expect(getButton(page, t, 'session.checkOut.action')).toBeEnabled();
-  await capture(page, 'session-timer-outlasts-slot');
+  await captureScreen(page, 'session-timer-outlasts-slot');
   await getButton(page, t, 'common.back').click();
   await expect(page.getByRole('tab').first()).toBeVisible();
-  await capture(page, 'session-summary-timers');
+  await captureScreen(page, 'session-summary-timers');
 });
 
 test('checking out', async ({ scenario, clock, openApp, t }) => {
   await startSession(scenario);
   const page = await openApp(scenario.tenant);
   await openSummary(page, t);
-  await clearOverlays(page);
+  await hideSystemNotifications(page);
   await clock.setTime('2027-01-11 11:12');
   await expect(page.getByText(t('session.dial.overtime'))).toBeVisible();
-  await capture(page, 'session-overtime');
+  await captureScreen(page, 'session-overtime');
 
   await getStartButton(page, t, 'Dryer', 50).click();
   await getButton(page, t, 'session.checkOut.action').click();
@@ -151,7 +156,7 @@ test('checking out', async ({ scenario, clock, openApp, t }) => {
   await captureSheet(page, 'session-check-out-timers');
   await getButton(page, t, 'session.checkOut.stopTimers').click();
   await expect(page.getByRole('dialog', { includeHidden: true })).toHaveCount(0);
-  await capture(page, 'session-completed');
+  await captureScreen(page, 'session-completed');
 });
 
 test('a no-show', async ({ scenario, clock, openApp, t }) => {
@@ -159,13 +164,13 @@ test('a no-show', async ({ scenario, clock, openApp, t }) => {
   await clock.setTime('2027-01-11 11:35');
   const page = await openApp(scenario.tenant);
   await expect(page.getByText(t('session.summary.reclaimable'))).toBeVisible();
-  await capture(page, 'session-summary-no-show');
+  await captureScreen(page, 'session-summary-no-show');
   await openSummary(page, t, t('session.summary.reclaimable'));
-  await capture(page, 'session-no-show');
+  await captureScreen(page, 'session-no-show');
 
   await clock.setTime('2027-01-11 12:50');
   await expect(getButton(page, t, 'session.backToSchedule')).toBeVisible();
-  await capture(page, 'session-no-show-released');
+  await captureScreen(page, 'session-no-show-released');
 });
 
 test('notifications refused', async ({ scenario, openApp, t }) => {
@@ -179,7 +184,7 @@ test('notifications refused', async ({ scenario, openApp, t }) => {
   await captureSheet(page, 'session-permission-explanation');
   await getButton(page, t, 'session.permission.continue').click();
   await expect(page.getByRole('dialog', { includeHidden: true })).toHaveCount(0);
-  await capture(page, 'session-notifications-denied');
+  await captureScreen(page, 'session-notifications-denied');
 });
 
 test('exact alarms denied', async ({ scenario, openApp, t }) => {
@@ -188,7 +193,7 @@ test('exact alarms denied', async ({ scenario, openApp, t }) => {
   await openSummary(page, t);
   await getStartButton(page, t, 'Washer 1', 45).click();
   await expect(page.getByText(t('session.permission.inexact'))).toBeVisible();
-  await capture(page, 'session-exact-alarms-denied');
+  await captureScreen(page, 'session-exact-alarms-denied');
 });
 
 test('long names and eight appliances', async ({ createScenario, openApp, t }) => {
@@ -204,5 +209,31 @@ test('long names and eight appliances', async ({ createScenario, openApp, t }) =
   await openSummary(page, t, t('session.summary.slotUntil', { time: '11:00' }));
   await getStartButton(page, t, 'Waschmaschine 1 beim Veloraum', 120).click();
   await expect(page.getByText(/^1:59:\d\d$/).last()).toBeVisible();
-  await capture(page, 'session-long-names');
+  await captureScreen(page, 'session-long-names');
+});
+
+test('a timer whose booking does not load', async ({ scenario, openApp, t }) => {
+  const booking = await startSession(scenario);
+  const page = await openApp(scenario.tenant);
+  await openSummary(page, t);
+  await getStartButton(page, t, 'Washer 1', 45).click();
+  await scenario.tenant.checkOut(booking);
+  let releaseRequest = () => {};
+  const release = new Promise<void>((resolve) => (releaseRequest = resolve));
+  await page.route(`**/bookings/${booking.id}`, async (route) => {
+    await release;
+    await route.fulfill({
+      status: 500,
+      headers: { 'access-control-allow-origin': '*' },
+      json: { code: 'internal_error', message: 'internal error' },
+    });
+  });
+  await page.addInitScript(() => localStorage.removeItem('oblo.queryCache'));
+  await page.reload();
+
+  await openSummary(page, t, /^Washer 1,/);
+  await captureScreen(page, 'session-loading');
+  releaseRequest();
+  await expect(getButton(page, t, 'common.retry')).toBeVisible();
+  await captureScreen(page, 'session-load-failed');
 });

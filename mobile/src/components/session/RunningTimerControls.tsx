@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useTranslation } from '../../locales';
 import { spacing } from '../../theme';
 import { getTimerEnd, MAX_TIMER_MINUTES, type Timer } from '../../timers/timer';
@@ -15,6 +16,7 @@ type RunningTimerControlsProps = { timer: Timer; onRestart: () => void; onClose:
 
 export function RunningTimerControls({ timer, onRestart, onClose }: RunningTimerControlsProps) {
   const t = useTranslation();
+  const isNarrow = useIsNarrow();
   const isAtMaximum = timer.durationMin >= MAX_TIMER_MINUTES;
 
   function stopTimer(): void {
@@ -46,7 +48,8 @@ export function RunningTimerControls({ timer, onRestart, onClose }: RunningTimer
               key={minutes}
               compact
               variant="tonal"
-              label={t('session.timer.addMinutes', { minutes })}
+              label={isNarrow ? `+${minutes}` : t('session.timer.addMinutes', { minutes })}
+              accessibilityLabel={t('session.timer.addMinutes', { minutes })}
               disabled={isAtMaximum}
               onPress={() => extendTimer(timer.applianceId, minutes)}
               style={styles.extension}

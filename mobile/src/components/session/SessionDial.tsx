@@ -11,6 +11,9 @@ import { AppText, CountdownDial, Icon } from '../ui';
 const MAX_DIAL_SIZE = 264;
 /** The dial leaves the first timers in view on a small phone. */
 const MAX_WINDOW_HEIGHT_SHARE = 0.32;
+const COMPACT_SCALE = 0.8;
+/** A smaller dial cannot hold its text. */
+const MIN_COMPACT_SIZE = 170;
 const LONG_TEXT_LENGTH = 7;
 
 const OUTCOMES = {
@@ -19,21 +22,21 @@ const OUTCOMES = {
   cancelled: { icon: 'calendar-remove-outline', color: 'onSurfaceVariant' },
 } as const;
 
-export function useSessionDialSize(): number {
-  return Math.min(MAX_DIAL_SIZE, Math.round(useWindowDimensions().height * MAX_WINDOW_HEIGHT_SHARE));
+export function useSessionDialSize(isCompact = false): number {
+  const fullSize = Math.min(MAX_DIAL_SIZE, useWindowDimensions().height * MAX_WINDOW_HEIGHT_SHARE);
+  return Math.round(isCompact ? fullSize * COMPACT_SCALE : fullSize);
+}
+
+/** Text has to fit the dial's window, so it scales with the dial and not with the phone's text size. */
+function scaleText(fontSize: number) {
+  return { fontSize, lineHeight: fontSize * 1.15 };
 }
 
 function DialText({ value, caption, size }: { value: string; caption: string; size: number }) {
-  // The text has to fit the dial's window, so it scales with the dial and not with the phone's text size.
   const fontSize = size * (value.length < LONG_TEXT_LENGTH ? 0.19 : 0.16);
   return (
     <View accessible role="timer" aria-label={`${value} ${caption}`}>
-      <AppText
-        variant="display"
-        centered
-        allowFontScaling={false}
-        style={{ fontSize, lineHeight: fontSize * 1.15 }}
-      >
+      <AppText variant="display" centered allowFontScaling={false} style={scaleText(fontSize)}>
         {value}
       </AppText>
       <AppText
@@ -47,11 +50,19 @@ function DialText({ value, caption, size }: { value: string; caption: string; si
   );
 }
 
+type SessionDialProps = {
+  booking: Booking;
+  phase: SessionPhase;
+  /** Makes room for the timers below, on a short phone by leaving the dial out. */
+  isCompact: boolean;
+};
+
 /** The session timer, or how the session ended. */
-export function SessionDial({ booking, phase }: { booking: Booking; phase: SessionPhase }) {
+export function SessionDial({ booking, phase, isCompact }: SessionDialProps) {
   const t = useTranslation();
-  const size = useSessionDialSize();
+  const size = useSessionDialSize(isCompact);
   const { countdown, level } = useSessionCountdown(booking);
+  if (isCompact && size < MIN_COMPACT_SIZE) return null;
 
   return (
     <View style={styles.container}>
@@ -64,7 +75,7 @@ export function SessionDial({ booking, phase }: { booking: Booking; phase: Sessi
         {hasEnded(phase) && (
           <View style={styles.outcome}>
             <Icon name={OUTCOMES[phase].icon} color={OUTCOMES[phase].color} size={size * 0.2} />
-            <AppText variant="heading" centered allowFontScaling={false}>
+            <AppText variant="heading" centered allowFontScaling={false} style={scaleText(size * 0.08)}>
               {t(`session.dial.${phase}`)}
             </AppText>
           </View>

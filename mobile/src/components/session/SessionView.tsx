@@ -8,7 +8,7 @@ import { useSession } from '../../hooks/useSession';
 import { useTranslation } from '../../locales';
 import { spacing } from '../../theme';
 import { formatSlot } from '../../timers/sessionFormat';
-import { hasEnded } from '../../timers/sessionPhase';
+import { hasEnded, isCheckedIn } from '../../timers/sessionPhase';
 import { RoundButton, Screen, StackHeader } from '../ui';
 import { CancelBookingSheet } from './CancelBookingSheet';
 import { CheckOutSheet } from './CheckOutSheet';
@@ -43,6 +43,8 @@ export function SessionView({ booking, onRefresh }: { booking: Booking; onRefres
   const session = useSession(booking);
   const [openSheet, setOpenSheet] = useState<'checkOut' | 'cancel' | null>(null);
   const closeSheet = () => setOpenSheet(null);
+  // Offline without check-in, the banner and the warning would push the timers out of view.
+  const isAwaitingSignal = session.canStartTimers && !isCheckedIn(session.phase);
   const expectsNotifications =
     session.canStartTimers || session.timers.length > 0 || !hasEnded(session.phase);
 
@@ -59,7 +61,7 @@ export function SessionView({ booking, onRefresh }: { booking: Booking; onRefres
       }
     >
       {expectsNotifications && <PermissionBanner style={styles.banner} />}
-      <SessionDial booking={booking} phase={session.phase} />
+      <SessionDial booking={booking} phase={session.phase} isCompact={isAwaitingSignal} />
       <SessionStatus session={session} />
       <TimerList timers={session.timers} session={session} />
       {hasEnded(session.phase) && <SessionHistory session={session} />}

@@ -7,14 +7,13 @@ export const session = {
     untilEnd: 'verbleibend',
     overtime: 'überzogen',
     no_show: 'Nicht eingecheckt',
-    completed: 'Abgeschlossen',
+    completed: 'Erledigt',
     cancelled: 'Storniert',
   },
   status: {
-    upcoming: 'Einchecken können Sie von %{opens} bis %{closes}',
+    upcoming: 'Einchecken von %{opens} bis %{closes}',
     checkInOpen: 'Checken Sie bis %{closes} ein, sonst wird die Waschzeit frei',
-    notCheckedIn:
-      'Sie sind offline und nicht eingecheckt. Checken Sie bis %{closes} mit Empfang ein. Die Timer laufen schon jetzt.',
+    notCheckedIn: 'Sie sind nicht eingecheckt. Suchen Sie Empfang und checken Sie bis %{closes} ein.',
     overtime:
       'Ihre Waschzeit endete um %{end}. Bitte räumen Sie die Waschküche und checken Sie bis %{closes} aus.',
     reclaimable:
@@ -34,13 +33,13 @@ export const session = {
   checkIn: {
     action: 'Einchecken',
     opensAt: 'Einchecken ab %{time}',
-    offline: 'Einchecken können Sie, sobald Sie wieder online sind',
-    reclaim: 'Zurückholen und einchecken',
+    offline: 'Einchecken geht nur online',
+    reclaim: 'Waschzeit zurückholen',
   },
   checkOut: {
     action: 'Auschecken',
     title: 'Auschecken',
-    offline: 'Auschecken können Sie, sobald Sie wieder online sind',
+    offline: 'Auschecken geht nur online',
     releasesSlot: 'Der Rest Ihrer Waschzeit wird für die Nachbarn frei.',
     feedbackRecipient: 'Ihre Antworten gehen an die Verwaltung.',
     rating: 'Wie sauber war die Waschküche?',
@@ -58,7 +57,7 @@ export const session = {
     },
     runningMessage: 'Was weiterläuft, klingelt auch nach dem Auschecken.',
     stopTimers: 'Stoppen und auschecken',
-    keepTimers: 'Laufen lassen und auschecken',
+    keepTimers: 'Ohne Stopp auschecken',
   },
   cancel: {
     action: 'Reservation stornieren',
@@ -76,7 +75,7 @@ export const session = {
     doneSince: 'Seit %{time}',
     doneAt: 'Fertig um %{time}',
     doneAfterSlot: 'Fertig um %{time}, %{overrun} nach Ende Ihrer Waschzeit',
-    overrun: '%{overrun} nach Waschzeit',
+    overrun: '%{overrun} zu lang',
     startLabel: '%{appliance} starten, %{minutes} Min.',
     addMinutes: '+%{minutes} Min.',
     addMinutesLabel: '+%{minutes} Min. für %{appliance}',
@@ -105,7 +104,7 @@ export const session = {
     checkInBy: 'Einchecken bis %{time}',
     next: 'Als Nächstes: %{room}',
     overtime: 'Bitte auschecken',
-    reclaimable: 'Sie können die Waschzeit noch zurückholen',
+    reclaimable: 'Noch zurückholbar',
   },
   alarm: {
     title: 'Wecker',

@@ -13,8 +13,7 @@ export const session = {
   status: {
     upcoming: 'Check-in is open from %{opens} to %{closes}',
     checkInOpen: 'Check in by %{closes}, or the slot is released',
-    notCheckedIn:
-      'You are offline and not checked in. Find a signal and check in by %{closes}. Timers already work.',
+    notCheckedIn: 'You are not checked in. Find a signal and check in by %{closes}.',
     overtime: 'Your slot ended at %{end}. Please clear the room and check out by %{closes}.',
     reclaimable: 'The slot was released. You can take it back while nobody else books it.',
     released: 'The slot is no longer available. It does not count towards your weekly limit.',

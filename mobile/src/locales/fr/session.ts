@@ -13,8 +13,7 @@ export const session = {
   status: {
     upcoming: 'Enregistrez votre arrivée entre %{opens} et %{closes}',
     checkInOpen: 'Enregistrez votre arrivée avant %{closes}, sinon le créneau est libéré',
-    notCheckedIn:
-      'Hors ligne : votre arrivée n’est pas enregistrée. Retrouvez du réseau avant %{closes}. Les minuteurs fonctionnent déjà.',
+    notCheckedIn: 'Votre arrivée n’est pas enregistrée. Faites-le avant %{closes}, là où il y a du réseau.',
     overtime:
       'Votre créneau s’est terminé à %{end}. Merci de libérer la buanderie et d’enregistrer votre départ avant %{closes}.',
     reclaimable: 'Le créneau a été libéré. Tant que personne ne le réserve, vous pouvez le reprendre.',
@@ -33,13 +32,13 @@ export const session = {
   checkIn: {
     action: 'S’enregistrer',
     opensAt: 'S’enregistrer dès %{time}',
-    offline: 'Vous pourrez enregistrer votre arrivée une fois en ligne',
+    offline: 'Possible dès le retour du réseau',
     reclaim: 'Reprendre le créneau',
   },
   checkOut: {
     action: 'Enregistrer le départ',
     title: 'Votre départ',
-    offline: 'Vous pourrez enregistrer votre départ une fois en ligne',
+    offline: 'Possible dès le retour du réseau',
     releasesSlot: 'Le reste de votre créneau se libère pour vos voisins.',
     feedbackRecipient: 'Vos réponses sont transmises à la gérance.',
     rating: 'La buanderie était-elle propre ?',

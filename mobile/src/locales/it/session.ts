@@ -13,8 +13,7 @@ export const session = {
   status: {
     upcoming: 'Il check-in è aperto dalle %{opens} alle %{closes}',
     checkInOpen: 'Faccia il check-in entro le %{closes}, altrimenti il turno si libera',
-    notCheckedIn:
-      'È offline e senza check-in. Cerchi campo e lo faccia entro le %{closes}. I timer funzionano già.',
+    notCheckedIn: 'Non ha ancora fatto il check-in. Cerchi campo e lo faccia entro le %{closes}.',
     overtime:
       'Il suo turno è finito alle %{end}. Liberi la lavanderia e faccia il check-out entro le %{closes}.',
     reclaimable: 'Il turno è stato liberato. Finché nessuno lo prenota, può riprenderlo.',
@@ -33,13 +32,13 @@ export const session = {
   checkIn: {
     action: 'Check-in',
     opensAt: 'Check-in dalle %{time}',
-    offline: 'Potrà fare il check-in quando sarà di nuovo online',
+    offline: 'Il check-in è possibile solo online',
     reclaim: 'Riprendi il turno',
   },
   checkOut: {
     action: 'Check-out',
     title: 'Check-out',
-    offline: 'Potrà fare il check-out quando sarà di nuovo online',
+    offline: 'Il check-out è possibile solo online',
     releasesSlot: 'Il resto del suo turno si libera per i vicini.',
     feedbackRecipient: 'Le sue risposte vanno all’amministrazione.',
     rating: 'Quanto era pulita la lavanderia?',
@@ -56,8 +55,8 @@ export const session = {
       other: '%{count} timer sono ancora attivi',
     },
     runningMessage: 'Un timer che resta attivo suona anche dopo il check-out.',
-    stopTimers: 'Ferma e fai il check-out',
-    keepTimers: 'Lascia attivo e fai il check-out',
+    stopTimers: 'Ferma e termina',
+    keepTimers: 'Check-out senza fermare',
   },
   cancel: {
     action: 'Annulla la prenotazione',

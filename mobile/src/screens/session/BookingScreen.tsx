@@ -33,7 +33,10 @@ export function BookingScreen({ route }: RootScreenProps<'Booking'>) {
   return (
     <Screen header={<StackHeader title={t('session.title')} />}>
       {bookingTimers.length > 0 && <TimerList timers={bookingTimers} />}
-      <QueryFallback query={query} skeleton={<SessionSkeleton />} />
+      <QueryFallback
+        query={query}
+        skeleton={bookingTimers.length > 0 ? <RowsSkeleton rowCount={2} /> : <SessionSkeleton />}
+      />
     </Screen>
   );
 }
