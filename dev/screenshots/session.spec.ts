@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import type { Translate, TranslationKey } from '../../mobile/src/locales/catalog';
 import { capture, expect, type Page, type Scenario, setOffline, test } from '../support';
 import { createNotificationOptions, getStartButton } from '../support/session';
@@ -222,11 +224,7 @@ test('a timer whose booking does not load', async ({ scenario, openApp, t }) => 
   const release = new Promise<void>((resolve) => (releaseRequest = resolve));
   await page.route(`**/bookings/${booking.id}`, async (route) => {
     await release;
-    await route.fulfill({
-      status: 500,
-      headers: { 'access-control-allow-origin': '*' },
-      json: { code: 'internal_error', message: 'internal error' },
-    });
+    await route.continue({ url: route.request().url().replace(booking.id, randomUUID()) });
   });
   await page.addInitScript(() => localStorage.removeItem('oblo.queryCache'));
   await page.reload();

@@ -1,16 +1,22 @@
 import { CommonActions } from '@react-navigation/native';
 import { useEffect, useSyncExternalStore } from 'react';
 
+import { hideToast } from '../components/ui/Toast';
 import { useAdapters } from '../context/AdaptersContext';
 import type { NotificationResponse } from '../device/notificationAdapter';
 import { navigationRef } from '../navigation/stack';
 import { getTimerNotificationId } from '../timers/notificationPlan';
 import { snoozeTimer, useTimerStore } from '../timers/timerStore';
 
-function handleResponse({ notificationId, action, target }: NotificationResponse): void {
+async function handleResponse({ notificationId, action, target }: NotificationResponse): Promise<void> {
+  await useTimerStore.restoration;
   // A snoozed run has a new id, so a response that Android delivers again finds no timer.
   const timer = useTimerStore.getState().timers.find((run) => getTimerNotificationId(run) === notificationId);
-  if (action === 'snooze' && timer) snoozeTimer(timer.applianceId);
+  if (action === 'snooze' && timer) {
+    snoozeTimer(timer.applianceId);
+    // Opening the app has just announced the finish of the run that this replaces.
+    hideToast();
+  }
 
   // The tabs are the bottom of the stack; any other target opens above what the user was doing.
   navigationRef.dispatch(CommonActions.navigate(target.name, target.params, { pop: target.name === 'Tabs' }));
@@ -29,7 +35,10 @@ export function useNotificationResponses(): void {
   const { notifications } = useAdapters();
   const hasMemberRoutes = useSyncExternalStore(subscribeToNavigation, areMemberRoutesMounted);
   useEffect(
-    () => (hasMemberRoutes ? notifications.subscribeToResponses(handleResponse) : undefined),
+    () =>
+      hasMemberRoutes
+        ? notifications.subscribeToResponses((response) => void handleResponse(response))
+        : undefined,
     [hasMemberRoutes, notifications],
   );
 }

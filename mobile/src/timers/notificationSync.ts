@@ -39,7 +39,8 @@ function registerLabels(adapter: NotificationAdapter): Promise<void> {
 }
 
 async function applyPlan(adapter: NotificationAdapter, account: AccountInput): Promise<void> {
-  await registerLabels(adapter);
+  // Before its restoration a store is empty, which would read as "everything was stopped".
+  await Promise.all([useTimerStore.restoration, useAlarmStore.restoration, registerLabels(adapter)]);
   const [pendingIds, deliveredIds] = await Promise.all([adapter.getPendingIds(), adapter.getDeliveredIds()]);
 
   const { timers } = useTimerStore.getState();

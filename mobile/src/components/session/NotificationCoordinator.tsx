@@ -5,7 +5,6 @@ import { PermissionExplanationSheet } from './PermissionExplanationSheet';
 
 /** Connects timers, alarms and bookings to the phone's notifications. Mounted once while signed in. */
 export function NotificationCoordinator() {
-  // First, so that a launch by "+10 min" snoozes the timer before its finish is announced.
   useNotificationResponses();
   useFinishAnnouncements();
   useNotificationSync();

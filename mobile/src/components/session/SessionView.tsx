@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import type { Booking } from '../../api/types';
 import { floorToMinute, useServerClockSelector } from '../../hooks/useClockSelector';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useSession } from '../../hooks/useSession';
 import { useTranslation } from '../../locales';
 import { spacing } from '../../theme';
@@ -19,14 +20,18 @@ import { SessionHistory } from './SessionHistory';
 import { SessionStatus } from './SessionStatus';
 import { TimerList } from './TimerList';
 
+/** With a word joiner, so that a subtitle wraps before the time range and not inside it. */
+const UNBREAKABLE_DASH = '–\u2060';
+
 function SessionHeader({ booking }: { booking: Booking }) {
   const t = useTranslation();
   const navigation = useNavigation();
-  const currentMinute = useServerClockSelector(floorToMinute);
+  const slot = formatSlot(booking, useServerClockSelector(floorToMinute));
+  const isNarrow = useIsNarrow();
   return (
     <StackHeader
       title={booking.roomName}
-      subtitle={formatSlot(booking, currentMinute)}
+      subtitle={isNarrow ? slot.replace('–', UNBREAKABLE_DASH) : slot}
       action={
         <RoundButton
           icon="alert-circle-outline"
