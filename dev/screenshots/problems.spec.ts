@@ -80,6 +80,21 @@ test('the report form offline', async ({ scenario, openApp, t }) => {
   await capture(page, 'problems-offline');
 });
 
+test('a room that is still loading, then unreachable', async ({ scenario, openApp, t }) => {
+  const page = await openApp(scenario.tenant);
+  const { promise: failure, resolve: failRequest } = Promise.withResolvers<void>();
+  await page.route(`**/rooms/${scenario.room.id}`, (route) => failure.then(() => route.abort()));
+  await openTab(page, t, 'Help');
+  await getButton(page, t('common.reportProblem')).click();
+  await expect(page.getByRole('progressbar', { name: t('common.loading') })).toBeVisible();
+  await capture(page, 'problems-loading');
+
+  await setOffline(page, true);
+  failRequest();
+  await expect(page.getByRole('heading', { name: t('common.offline.title') })).toBeVisible();
+  await capture(page, 'problems-not-cached');
+});
+
 test('the choice of a room', async ({ scenario, openApp, t }) => {
   await scenario.addRoom({ name: 'Laundry B' });
   const page = await openApp(scenario.tenant);

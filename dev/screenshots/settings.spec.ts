@@ -78,6 +78,19 @@ test('the only manager', async ({ scenario, openApp, t }) => {
   await capture(page, 'settings-leave-only-manager');
 });
 
+test('a manager of 40 buildings', async ({ scenario, openApp, t }) => {
+  for (let houseNumber = 1; houseNumber < 40; houseNumber += 1) {
+    const body = { name: `Parkweg ${houseNumber}`, managerOrg: 'Genossenschaft am Park' };
+    await scenario.manager.api.post('/buildings', { body });
+  }
+  const page = await openApp(scenario.manager);
+  await openTab(page, t, 'Settings');
+  await getButton(page, t('settings.buildings.join')).evaluate((row) =>
+    row.scrollIntoView({ block: 'center' }),
+  );
+  await capture(page, 'settings-many-buildings');
+});
+
 test('missing permissions', async ({ scenario, openApp, t }) => {
   const states = [
     ['denied', { status: 'denied' }],

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 
 import type { Membership } from '../../api/types';
 import { useTranslation } from '../../locales';
@@ -6,9 +7,14 @@ import { ListRow, SectionHeading } from '../ui';
 import { MembershipDetails } from './MembershipDetails';
 import { SheetRow } from './SheetRow';
 
+/** A manager can have dozens of buildings, which would push Sign out far down. */
+const COLLAPSED_ROW_COUNT = 4;
+
 export function BuildingsSection({ memberships }: { memberships: Membership[] }) {
   const t = useTranslation();
   const navigation = useNavigation();
+  const [isExpanded, setExpanded] = useState(false);
+  const shownMemberships = isExpanded ? memberships : memberships.slice(0, COLLAPSED_ROW_COUNT);
 
   function describeMembership({ role, apartmentLabel }: Membership): string {
     const apartment = apartmentLabel && t('common.apartment', { label: apartmentLabel });
@@ -18,7 +24,7 @@ export function BuildingsSection({ memberships }: { memberships: Membership[] })
   return (
     <>
       <SectionHeading title={t('settings.buildings.heading')} />
-      {memberships.map((membership, index) => (
+      {shownMemberships.map((membership, index) => (
         <SheetRow
           key={membership.id}
           icon="office-building-outline"
@@ -28,6 +34,14 @@ export function BuildingsSection({ memberships }: { memberships: Membership[] })
           renderSheet={(closeSheet) => <MembershipDetails membership={membership} onClose={closeSheet} />}
         />
       ))}
+      {shownMemberships.length < memberships.length && (
+        <ListRow
+          icon="chevron-down"
+          title={t('settings.buildings.showAll', { total: memberships.length })}
+          divider
+          onPress={() => setExpanded(true)}
+        />
+      )}
       <ListRow
         icon="plus"
         title={t('settings.buildings.join')}

@@ -41,6 +41,7 @@ export const settings = {
     join: 'Weiterer Liegenschaft beitreten',
     apartmentHint: 'Die Verwaltung kann sie ändern',
     role: 'Rolle',
+    showAll: 'Alle %{total} anzeigen',
   },
   leave: {
     action: 'Liegenschaft verlassen',

@@ -41,6 +41,7 @@ export const settings = {
     join: 'Join another building',
     apartmentHint: 'Your management can correct it',
     role: 'Role',
+    showAll: 'Show all %{total}',
   },
   leave: {
     action: 'Leave building',

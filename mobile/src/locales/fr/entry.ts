@@ -1,6 +1,6 @@
 export const entry = {
   welcome: {
-    tagline: 'La buanderie de votre immeuble, sans calendrier papier.',
+    tagline: 'Votre buanderie, sans le calendrier papier.',
     promise: 'Sans publicité, sans suivi',
     expired: 'Veuillez vous reconnecter. Vos minuteurs continuent.',
   },
@@ -37,9 +37,9 @@ export const entry = {
     anotherTitle: 'Autre immeuble',
   },
   sharedLimit: {
-    title: 'Limite hebdomadaire commune',
+    title: 'Limite partagée',
     message:
-      'Une autre personne est inscrite pour l’appartement %{label} : vos réservations comptent ensemble. Si vous n’habitez pas ensemble, demandez à %{managerOrg} de corriger l’appartement.',
+      'Une autre personne est inscrite pour l’appartement %{label} : vous partagez la limite hebdomadaire. Si vous n’habitez pas ensemble, demandez à %{managerOrg} de corriger l’appartement.',
     continue: 'Continuer',
   },
 };

@@ -41,6 +41,7 @@ export const settings = {
     join: 'Rejoindre un autre immeuble',
     apartmentHint: 'Votre gérance peut le corriger',
     role: 'Rôle',
+    showAll: 'Afficher les %{total}',
   },
   leave: {
     action: 'Quitter l’immeuble',

@@ -1,6 +1,6 @@
 export const entry = {
   welcome: {
-    tagline: 'La lavanderia del Suo stabile, senza calendario di carta.',
+    tagline: 'La Sua lavanderia, senza calendario di carta.',
     promise: 'Niente pubblicità, niente tracciamento',
     expired: 'Acceda di nuovo. I Suoi timer continuano.',
   },
@@ -37,9 +37,9 @@ export const entry = {
     anotherTitle: 'Un altro stabile',
   },
   sharedLimit: {
-    title: 'Limite settimanale condiviso',
+    title: 'Limite condiviso',
     message:
-      'Un’altra persona è registrata per l’appartamento %{label}, quindi le prenotazioni contano insieme. Se non abitate insieme, chieda a %{managerOrg} di correggere l’appartamento.',
+      'Un’altra persona è registrata per l’appartamento %{label}, quindi condividete il limite settimanale. Se non abitate insieme, chieda a %{managerOrg} di correggere l’appartamento.',
     continue: 'Continua',
   },
 };

@@ -41,6 +41,7 @@ export const settings = {
     join: 'Entra in un altro stabile',
     apartmentHint: 'L’amministrazione può correggerlo',
     role: 'Ruolo',
+    showAll: 'Mostra tutti e %{total}',
   },
   leave: {
     action: 'Lascia lo stabile',

@@ -11,7 +11,8 @@ import {
   EmptyState,
   ListScreen,
   Notice,
-  QueryContent,
+  QueryFallback,
+  Screen,
   ScreenDiscardGuard,
   SectionHeading,
   StackHeader,
@@ -32,23 +33,29 @@ export function ReportProblemScreen({ navigation, route }: RootScreenProps<'Repo
   const { form, isSent, hasFieldErrors, write, submitForm } = useFaultReportForm(roomId, applianceId);
   const [openReportId, setOpenReportId] = useState<string | null>(null);
 
+  const header = <StackHeader title={t('common.reportProblem')} subtitle={room.data?.name} />;
+
+  if (!room.data) {
+    return (
+      <Screen header={header}>
+        <QueryFallback query={room} />
+      </Screen>
+    );
+  }
+
   const formContent = isSent ? (
     <EmptyState icon="check" title={t('problems.sent.title')} message={t('problems.sent.message')} />
   ) : (
-    <QueryContent query={room}>
-      {(data) => <FaultReportFields room={data} control={form.control} />}
-    </QueryContent>
+    <FaultReportFields room={room.data} control={form.control} />
   );
   const footer = isSent ? (
     <Button label={t('common.done')} onPress={() => navigation.goBack()} />
   ) : (
-    room.data && (
-      <>
-        {/* On a small phone the field with the error can be scrolled out of view. */}
-        {hasFieldErrors && <Notice tone="error" message={t('problems.checkFields')} style={styles.notice} />}
-        <WriteButton label={t('problems.send')} write={write} onPress={submitForm} />
-      </>
-    )
+    <>
+      {/* On a small phone the field with the error can be scrolled out of view. */}
+      {hasFieldErrors && <Notice tone="error" message={t('problems.checkFields')} style={styles.notice} />}
+      <WriteButton label={t('problems.send')} write={write} onPress={submitForm} />
+    </>
   );
 
   return (
@@ -56,7 +63,7 @@ export function ReportProblemScreen({ navigation, route }: RootScreenProps<'Repo
       <ListScreen
         // A new list starts at the top, where the confirmation is.
         key={isSent ? 'confirmation' : 'form'}
-        header={<StackHeader title={t('common.reportProblem')} subtitle={room.data?.name} />}
+        header={header}
         footer={footer}
         query={reports}
         onRefresh={() => Promise.all([room.refetch(), reports.refetch()])}

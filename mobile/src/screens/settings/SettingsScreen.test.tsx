@@ -132,6 +132,18 @@ describe('notification permission', () => {
   });
 });
 
+test('a long list of buildings is collapsed until "Show all" is pressed', async () => {
+  const memberships = Array.from({ length: 6 }, (_, index) =>
+    buildMembership({ id: `membership-${index}`, buildingName: `Parkweg ${index}` }),
+  );
+  await renderSettings(buildUser({ memberships }));
+  expect(screen.getAllByRole('button', { name: /^Parkweg/ })).toHaveLength(4);
+
+  await pressControl('Show all 6');
+
+  expect(screen.getAllByRole('button', { name: /^Parkweg/ })).toHaveLength(6);
+});
+
 describe('leaving a building', () => {
   const parkweg = buildMembership({
     id: 'membership-2',
