@@ -16,7 +16,10 @@ async function waitForEffects() {
   await advanceTime(SETTLE_TIME_MS);
 }
 
-export async function pressControl(name: string | RegExp, role: 'button' | 'radio' | 'switch' = 'button') {
+export async function pressControl(
+  name: string | RegExp,
+  role: 'button' | 'checkbox' | 'radio' | 'switch' = 'button',
+) {
   await user.press(screen.getByRole(role, { name }));
   await waitForEffects();
 }

@@ -2,7 +2,6 @@ import { useState } from 'react';
 
 import { TabOrStackHeader } from '../../components/app/TabOrStackHeader';
 import { FaqList } from '../../components/help/FaqList';
-import { HelpSearchField } from '../../components/help/HelpSearchField';
 import { LaundryTips } from '../../components/help/LaundryTips';
 import { ReportProblemRow } from '../../components/help/ReportProblemRow';
 import { SupportForm } from '../../components/help/SupportForm';
@@ -15,9 +14,10 @@ import {
   SectionHeading,
   Sheet,
 } from '../../components/ui';
+import { SearchField } from '../../components/ui/SearchField';
 import { useFaq } from '../../hooks/useFaq';
 import { useTranslation } from '../../locales';
-import { searchFaq } from '../../utils/faqSearch';
+import { searchFaq } from '../../utils/textSearch';
 
 export function HelpScreen() {
   const t = useTranslation();
@@ -31,7 +31,7 @@ export function HelpScreen() {
 
   return (
     <Screen header={<TabOrStackHeader title={t('common.tabs.Help')} />} onRefresh={faq.refetch}>
-      <HelpSearchField query={query} onChange={setQuery} />
+      <SearchField label={t('help.search.label')} query={query} onChange={setQuery} />
       {!isSearching && (
         <>
           <ListRow

@@ -9,35 +9,18 @@ import {
   pressControl,
 } from '../../../test/accountSteps';
 import { fakeServer, type FakeRequest, type Routes } from '../../../test/fakeServer';
+import { buildFaultReport } from '../../../test/faultFixtures';
 import { buildRoom } from '../../../test/fixtures';
 import { advanceTime, navigateTo, renderApp } from '../../../test/renderApp';
 import { ApiError } from '../../api/apiError';
 import { checkConnection } from '../../api/health';
 import { httpClient } from '../../api/httpClient';
-import type { Schema } from '../../api/types';
 import { translate } from '../../locales';
 
 const CREATE = 'POST /faults';
 
-function buildReport(overrides: Partial<Schema['FaultReport']> = {}): Schema['FaultReport'] {
-  return {
-    id: 'fault-1',
-    buildingId: 'building-1',
-    roomId: 'room-1',
-    roomName: 'Laundry A',
-    applianceName: 'Dryer',
-    applianceType: 'dryer',
-    category: 'door',
-    description: 'It does not close.',
-    status: 'open',
-    date: '2027-01-04',
-    createdAt: '2027-01-04T10:00:00Z',
-    ...overrides,
-  };
-}
-
 async function renderReportScreen(routes: Routes = {}, applianceId?: string) {
-  await renderApp({ [CREATE]: buildReport(), ...routes });
+  await renderApp({ [CREATE]: buildFaultReport(), ...routes });
   await navigateTo('ReportProblem', { roomId: 'room-1', applianceId });
 }
 
@@ -112,7 +95,7 @@ describe('form', () => {
 
   test('a sent report is confirmed and listed', async () => {
     await renderReportScreen();
-    fakeServer.setRoutes({ 'GET /faults': { items: [buildReport()] } });
+    fakeServer.setRoutes({ 'GET /faults': { items: [buildFaultReport()] } });
     await sendReport('Dryer', 'Door');
 
     expect(screen.getByText('Report sent')).toBeOnTheScreen();
@@ -208,21 +191,21 @@ describe('photo', () => {
 
 describe('earlier reports', () => {
   test('a row has the status', async () => {
-    await renderReportScreen({ 'GET /faults': { items: [buildReport({ status: 'resolved' })] } });
+    await renderReportScreen({ 'GET /faults': { items: [buildFaultReport({ status: 'resolved' })] } });
 
     expect(screen.getByRole('button', { name: 'Dryer, door, 4 January, Resolved' })).toBeOnTheScreen();
   });
 
   test('a row names the room if it is another one', async () => {
     await renderReportScreen({
-      'GET /faults': { items: [buildReport({ roomId: 'room-2', roomName: 'Laundry B' })] },
+      'GET /faults': { items: [buildFaultReport({ roomId: 'room-2', roomName: 'Laundry B' })] },
     });
 
     expect(screen.getByText('Laundry B, 4 January')).toBeOnTheScreen();
   });
 
   test('a row opens the description', async () => {
-    await renderReportScreen({ 'GET /faults': { items: [buildReport()] } });
+    await renderReportScreen({ 'GET /faults': { items: [buildFaultReport()] } });
     await pressControl(/^Dryer, door/);
 
     expect(screen.getByText('It does not close.')).toBeOnTheScreen();
@@ -230,7 +213,7 @@ describe('earlier reports', () => {
 
   test('a photo that fails to load offers a retry', async () => {
     await renderReportScreen({
-      'GET /faults': { items: [buildReport({ photoUrl: '/faults/fault-1/photo' })] },
+      'GET /faults': { items: [buildFaultReport({ photoUrl: '/faults/fault-1/photo' })] },
     });
     await pressControl(/^Dryer, door/);
     await pressControl(/^The photo did not load/);
@@ -239,8 +222,8 @@ describe('earlier reports', () => {
   });
 
   test('the end of the list loads the next page', async () => {
-    const firstPage = { items: [buildReport()], nextCursor: 'page-2' };
-    const secondPage = { items: [buildReport({ id: 'fault-2', category: 'leak' })] };
+    const firstPage = { items: [buildFaultReport()], nextCursor: 'page-2' };
+    const secondPage = { items: [buildFaultReport({ id: 'fault-2', category: 'leak' })] };
     await renderReportScreen({
       'GET /faults': ({ query }: FakeRequest) => (query.cursor ? secondPage : firstPage),
     });

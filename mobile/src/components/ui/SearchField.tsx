@@ -2,18 +2,20 @@ import { StyleSheet, View } from 'react-native';
 
 import { useTranslation } from '../../locales';
 import { sizes, spacing } from '../../theme';
-import { Icon, RoundButton, TextField } from '../ui';
+import { Icon } from './Icon';
+import { RoundButton } from './RoundButton';
+import { TextField } from './TextField';
 
-type HelpSearchFieldProps = { query: string; onChange: (query: string) => void };
+type SearchFieldProps = { label: string; query: string; onChange: (query: string) => void };
 
-export function HelpSearchField({ query, onChange }: HelpSearchFieldProps) {
+export function SearchField({ label, query, onChange }: SearchFieldProps) {
   const t = useTranslation();
   return (
     <View style={styles.container}>
       <TextField
-        label={t('help.search.label')}
+        label={label}
         isLabelHidden
-        placeholder={t('help.search.label')}
+        placeholder={label}
         value={query}
         onChangeText={onChange}
         role="searchbox"

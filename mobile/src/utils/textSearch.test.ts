@@ -1,4 +1,4 @@
-import { searchFaq } from './faqSearch';
+import { searchFaq } from './textSearch';
 
 const entries = [
   { id: 'opening', question: 'Wann ist die Waschküche offen?', answer: 'Siehe Timer und Waschplan.' },
