@@ -8,12 +8,13 @@ import {
   canCancelBooking,
   canReclaimBooking,
   canStartTimers,
+  getOccupancyEnd,
   getSessionCountdown,
   getSessionLevel,
   getSessionPhase,
 } from '../timers/sessionPhase';
 import { useTimerStore } from '../timers/timerStore';
-import { useBookingWrite } from './useBookings';
+import { useBookingWrite, useUpcomingBookings } from './useBookings';
 import { useClockSelector, useServerClockSelector } from './useClockSelector';
 import { useRoom } from './useRoom';
 
@@ -27,6 +28,7 @@ export function useSession(booking: Booking) {
   return {
     booking,
     roomQuery,
+    slotEndsAt: getOccupancyEnd(booking, useUpcomingBookings().data ?? []),
     timers,
     phase: useServerClockSelector((now) => getSessionPhase(booking, now)),
     canCancel: useServerClockSelector((now) => canCancelBooking(booking, now)),

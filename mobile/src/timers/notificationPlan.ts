@@ -4,7 +4,7 @@ import { translate } from '../locales';
 import { getLocalTime, MINUTE_MS } from '../utils/calendar';
 import { formatDuration } from '../utils/format';
 import { type AlarmState, getAlarmLead, getAlarmTime } from './alarmStore';
-import { getSessionPhase, isAwaitingCheckIn, isCheckedIn } from './sessionPhase';
+import { findFollowingBooking, getSessionPhase, isAwaitingCheckIn, isCheckedIn } from './sessionPhase';
 import { getTimerEnd, type Timer } from './timer';
 
 /** iOS keeps 64 pending requests. */
@@ -85,19 +85,10 @@ function planBeforeCheckIn(booking: Booking, input: PlanInput): ScheduledNotific
   return notifications;
 }
 
-function isFollowedDirectly(booking: Booking, bookings: Booking[]): boolean {
-  return bookings.some(
-    (next) =>
-      next.roomId === booking.roomId &&
-      Date.parse(next.start) === Date.parse(booking.end) &&
-      (next.status === 'booked' || next.status === 'checked_in'),
-  );
-}
-
 function planBooking(booking: Booking, input: PlanInput, serverNow: number): ScheduledNotification[] {
   const phase = getSessionPhase(booking, serverNow);
   if (isAwaitingCheckIn(phase)) return planBeforeCheckIn(booking, input);
-  if (!isCheckedIn(phase) || isFollowedDirectly(booking, input.bookings ?? [])) return [];
+  if (!isCheckedIn(phase) || findFollowingBooking(booking, input.bookings ?? [])) return [];
   return [
     planForBooking(booking, 'slotEnding', subtractMinutes(booking.end, SLOT_END_WARNING_MINUTES)),
     planForBooking(booking, 'slotEnded', Date.parse(booking.end)),

@@ -51,6 +51,22 @@ export function canStartTimers(booking: Booking, now: number, isOnline: boolean)
   return !isOnline && isUnconfirmed && now < Date.parse(booking.end);
 }
 
+/** Returns the user's booking that starts in the same room as `booking` ends. */
+export function findFollowingBooking(booking: Booking, bookings: Booking[]): Booking | undefined {
+  return bookings.find(
+    (next) =>
+      next.roomId === booking.roomId &&
+      Date.parse(next.start) === Date.parse(booking.end) &&
+      (next.status === 'booked' || next.status === 'checked_in'),
+  );
+}
+
+/** Returns when the user has to leave the room: the end of the last of their consecutive slots. */
+export function getOccupancyEnd(booking: Booking, bookings: Booking[]): number {
+  const followingBooking = findFollowingBooking(booking, bookings);
+  return followingBooking ? getOccupancyEnd(followingBooking, bookings) : Date.parse(booking.end);
+}
+
 const SUMMARY_PRIORITY: SessionPhase[] = ['check_in_open', 'running', 'no_show', 'overtime', 'upcoming'];
 
 /** Returns the booking that most needs the user's attention. `bookings` is sorted by start. */

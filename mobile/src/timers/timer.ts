@@ -19,6 +19,7 @@ export interface TimerSubject {
   roomId: string;
   roomName: string;
   timezone: string;
+  /** The end of the slot, or of the last one where the user has several in a row. */
   slotEndsAt: number;
 }
 
@@ -30,14 +31,18 @@ export interface Timer extends TimerSubject {
   seenAt?: number;
 }
 
-export function getBookingFields(booking: Booking) {
+export function getBookingFields(booking: Booking, slotEndsAt: number) {
   const { id: bookingId, roomId, roomName, timezone } = booking;
-  return { bookingId, roomId, roomName, timezone, slotEndsAt: Date.parse(booking.end) };
+  return { bookingId, roomId, roomName, timezone, slotEndsAt };
 }
 
-export function createTimerSubject(booking: Booking, appliance: Appliance): TimerSubject {
+export function createTimerSubject(
+  booking: Booking,
+  appliance: Appliance,
+  slotEndsAt = Date.parse(booking.end),
+): TimerSubject {
   const { id: applianceId, name: applianceName, type: applianceType } = appliance;
-  return { applianceId, applianceName, applianceType, ...getBookingFields(booking) };
+  return { applianceId, applianceName, applianceType, ...getBookingFields(booking, slotEndsAt) };
 }
 
 export function getTimerEnd(timer: Timer): number {

@@ -48,7 +48,7 @@ export function IdleApplianceRow({ session, appliance, divider, onOpenEditor }: 
   if (!session.canStartTimers)
     return <ListRow {...rowProps} icon={icon} subtitle={warning} value={presetLabel} />;
 
-  const subject = createTimerSubject(session.booking, appliance);
+  const subject = createTimerSubject(session.booking, appliance, session.slotEndsAt);
   return (
     <ListRow
       {...rowProps}

@@ -16,7 +16,13 @@ import {
   skipMinutes,
   startWasher,
 } from '../../../test/renderSession';
-import { moveClock, openBooking, runningBooking, washer } from '../../../test/sessionFixtures';
+import {
+  buildBookingAt,
+  moveClock,
+  openBooking,
+  runningBooking,
+  washer,
+} from '../../../test/sessionFixtures';
 import { ApiError } from '../../api/apiError';
 import * as theme from '../../theme/themes';
 
@@ -196,6 +202,15 @@ describe('a faulty appliance', () => {
 
     expect(getButton(RUNNING_WASHER)).toBeOnTheScreen();
   });
+});
+
+test("a timer that runs into the user's own next slot does not warn", async () => {
+  const items = [runningBooking, buildBookingAt('11:00', { id: 'booking-2' })];
+  await renderBooking(runningBooking, { 'GET /bookings': { items } });
+  await skipMinutes(40);
+  await pressButton('Start Dryer, 50 min');
+
+  expect(getButton('Dryer, Done at 11:11')).toBeOnTheScreen();
 });
 
 test('a timer started offline outlives the no-show', async () => {

@@ -36,7 +36,7 @@ export function TimerList({ timers, session }: TimerListProps) {
   function renderTimerRow(timer: Timer, index: number) {
     const presetMin = presets[timer.applianceId] ?? timer.durationMin;
     // A restart belongs to the booking on screen, which may follow the one that started the timer.
-    const subject = session ? { ...timer, ...getBookingFields(session.booking) } : timer;
+    const subject = session ? { ...timer, ...getBookingFields(session.booking, session.slotEndsAt) } : timer;
     return (
       <TimerRow
         key={timer.applianceId}
