@@ -29,9 +29,9 @@ test('upcoming bookings, the waitlist and fixed times', async ({ createScenario,
   await page.getByText(t('bookings.cancel'), { exact: true }).last().click({ trial: true });
   await capture(page, 'bookings-swipe');
 
-  await page.getByRole('button', { name: t('bookings.fixed.request') }).scrollIntoViewIfNeeded();
-  await page.mouse.wheel(0, 2000);
-  await page.getByText(t('bookings.fixed.statuses.approved')).click({ trial: true });
+  await page.reload();
+  await openBookings(page, t);
+  await page.getByText(t('bookings.fixed.statuses.approved')).evaluate((badge) => badge.scrollIntoView());
   await capture(page, 'bookings-fixed-times');
 
   await page.getByText(t('bookings.fixed.statuses.approved')).click();
@@ -95,8 +95,6 @@ test('the fixed time request', async ({ scenario, openApp, t }) => {
 
   await page.getByRole('textbox', { name: t('bookings.form.until'), exact: true }).fill('22');
   await page.getByRole('button', { name: t('bookings.form.submit') }).click();
-  await page
-    .getByText(t('bookings.form.errors.outsideHours', { hours: '07:00–19:00' }))
-    .scrollIntoViewIfNeeded();
+  await page.getByText(t('bookings.form.errors.afterClosing', { time: '19:00' })).scrollIntoViewIfNeeded();
   await capture(page, 'bookings-fixed-request-error');
 });

@@ -159,7 +159,7 @@ test('a manager without an apartment', async ({ scenario, openApp, t }) => {
 test('a building with no room', async ({ scenario, openApp, t }) => {
   await scenario.manager.api.delete('/rooms/{id}', { params: { path: { id: scenario.room.id } } });
   const page = await openApp(scenario.tenant);
-  await expect(page.getByText(t('schedule.noRoom.title'))).toBeVisible();
+  await expect(page.getByRole('heading', { name: t('schedule.noRoom.title') })).toBeVisible();
   await capture(page, 'schedule-no-room');
 });
 

@@ -4,7 +4,7 @@ import { limits } from '../api/limits';
 import type { Room } from '../api/types';
 import { translate } from '../locales';
 import { convertTimeToMinutes, parseTimeOfDay } from '../utils/calendar';
-import { formatDuration, formatTimeRange } from '../utils/format';
+import { formatDuration } from '../utils/format';
 
 /** Minutes since midnight. */
 export type MinuteRange = { start: number; end: number };
@@ -46,12 +46,13 @@ export function findRangeError(
   { start, end }: MinuteRange,
 ): { field: keyof TypedTimes; message: string } | null {
   const opening = getOpeningRange(room);
-  const hours = formatTimeRange({ startTime: room.openFrom, endTime: room.openTo });
-  const outsideHours = translate('bookings.form.errors.outsideHours', { hours });
+  const beforeOpening = translate('bookings.form.errors.beforeOpening', { time: room.openFrom });
+  const afterClosing = translate('bookings.form.errors.afterClosing', { time: room.openTo });
   const { minimum } = limits.FixedMinutes;
 
-  if (start < opening.start || start >= opening.end) return { field: 'startTime', message: outsideHours };
-  if (end > opening.end) return { field: 'endTime', message: outsideHours };
+  if (start < opening.start) return { field: 'startTime', message: beforeOpening };
+  if (start >= opening.end) return { field: 'startTime', message: afterClosing };
+  if (end > opening.end) return { field: 'endTime', message: afterClosing };
   if (end - start >= minimum) return null;
   return {
     field: 'endTime',

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Booking } from '../../api/types';
 import { useBookingAlarm } from '../../hooks/useAlarms';
@@ -64,7 +64,9 @@ export function BookingRow({ booking, divider, onCancel }: BookingRowProps) {
             onPress={() => onCancel(booking)}
             style={styles.cancelButton}
           >
-            <Icon name="close-circle-outline" />
+            <View style={isSwiped && styles.hidden}>
+              <Icon name="close-circle-outline" />
+            </View>
           </Touchable>
         )
       }
@@ -83,6 +85,7 @@ export function BookingRow({ booking, divider, onCancel }: BookingRowProps) {
 }
 
 const styles = StyleSheet.create({
+  hidden: { opacity: 0 },
   cancelButton: {
     width: sizes.touchTarget,
     height: sizes.touchTarget,

@@ -19,18 +19,18 @@ function RequestRow({ request, ...rowProps }: RequestRowProps) {
   const getRoomLabel = useRoomLabel();
   const hasSeveralRooms = useBookableRooms().length > 1;
   const title = formatRecurrence(request.weekday);
-  const subtitle = joinLabels(
+  const lines = [
     formatTimeRange(request),
     hasSeveralRooms && getRoomLabel(request),
     request.nextDate && t('bookings.fixed.next', { date: formatDate(request.nextDate, 'dayMonth') }),
-  );
+  ].filter((line) => typeof line === 'string');
   return (
     <ListRow
       icon="repeat"
       title={title}
-      subtitle={subtitle}
+      subtitle={lines.join('\n')}
       trailing={<FixedRequestBadge status={request.status} />}
-      accessibilityLabel={joinLabels(title, subtitle, t(`bookings.fixed.statuses.${request.status}`))}
+      accessibilityLabel={joinLabels(title, ...lines, t(`bookings.fixed.statuses.${request.status}`))}
       {...rowProps}
     />
   );

@@ -5,6 +5,7 @@ import { hasSlotStarted } from '../../schedule/slots';
 import { getLocalTime, MINUTE_MS } from '../../utils/calendar';
 import { formatDuration } from '../../utils/format';
 import { ListRow, WriteButton } from '../ui';
+import { useGridLayout } from './gridLayout';
 import { SlotSheetContent, type SlotDetailsProps } from './SlotSheetContent';
 import { UsageMeter } from './UsageMeter';
 
@@ -17,6 +18,7 @@ export function FreeSlotDetails({
   write,
 }: SlotDetailsProps & { write: Write }) {
   const t = useTranslation();
+  const { fitsGrid } = useGridLayout();
   const hasStarted = hasSlotStarted(slot, now);
   const [firstWarning, ...furtherWarnings] = describeFaults(schedule);
   const warning =
@@ -48,7 +50,7 @@ export function FreeSlotDetails({
         icon="scale-balance"
         title={formatUsage(schedule.usage)}
         subtitle={t('schedule.book.usageScope', { week: formatWeekRange(schedule.week) })}
-        trailing={<UsageMeter usage={schedule.usage} />}
+        trailing={fitsGrid && <UsageMeter usage={schedule.usage} />}
       />
       <ListRow
         divider

@@ -7,6 +7,7 @@ import { findNextFreeSlot, hasSlotStarted, isLimitReached } from '../../schedule
 import { radii, spacing, useColors } from '../../theme';
 import { capitalize, formatRelativeDate, formatTimeRange } from '../../utils/format';
 import { AppText, Icon, Notice, Touchable } from '../ui';
+import { useGridLayout } from './gridLayout';
 
 type NextFreeSlotProps = {
   currentSchedule: Schedule;
@@ -19,6 +20,7 @@ type NextFreeSlotProps = {
 export function NextFreeSlot({ currentSchedule, nextSchedule, now, today, onPress }: NextFreeSlotProps) {
   const t = useTranslation();
   const colors = useColors();
+  const { fitsGrid } = useGridLayout();
   const schedules = nextSchedule ? [currentSchedule, nextSchedule] : [currentSchedule];
   const slot = findNextFreeSlot(schedules, now);
 
@@ -45,9 +47,13 @@ export function NextFreeSlot({ currentSchedule, nextSchedule, now, today, onPres
           </AppText>
           <AppText variant="heading">{time}</AppText>
         </View>
-        <View style={[styles.plus, { backgroundColor: colors.primary }]}>
-          <Icon name="plus" color="onPrimary" />
-        </View>
+        {fitsGrid ? (
+          <View style={[styles.plus, { backgroundColor: colors.primary }]}>
+            <Icon name="plus" color="onPrimary" />
+          </View>
+        ) : (
+          <Icon name="chevron-right" size={20} color="primary" />
+        )}
       </View>
     </Touchable>
   );

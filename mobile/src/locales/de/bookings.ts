@@ -40,10 +40,10 @@ export const bookings = {
     every: 'Jeden %{weekday}',
     request: 'Fixe Waschzeit anfragen',
     requestHint: 'Jede Woche zur selben Zeit reserviert',
-    next: 'nächstes Mal am %{date}',
+    next: 'Nächste: %{date}',
     note: 'Ihre Bemerkung',
     statuses: {
-      pending: 'Offen',
+      pending: 'Pendent',
       approved: 'Bewilligt',
       rejected: 'Abgelehnt',
       ended: 'Beendet',
@@ -83,7 +83,8 @@ export const bookings = {
     sent: 'Anfrage an die Verwaltung gesendet.',
     noRoom: 'Sie brauchen eine Wohnung in einer Liegenschaft mit Waschküche.',
     errors: {
-      outsideHours: 'Offen ist %{hours}.',
+      beforeOpening: 'Öffnet um %{time}.',
+      afterClosing: 'Schliesst um %{time}.',
       tooShort: 'Mindestens %{duration} nach dem Beginn.',
     },
   },

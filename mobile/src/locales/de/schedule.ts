@@ -86,7 +86,7 @@ export const schedule = {
   },
   book: {
     confirm: 'Reservieren',
-    confirmStarted: 'Reservieren und einchecken',
+    confirmStarted: 'Reservieren & einchecken',
     usageScope: 'Ihre Wohnung, %{week}',
     deadline: 'Einchecken bis %{time}',
     deadlineHint: 'Danach wird die Waschzeit freigegeben',

@@ -40,7 +40,7 @@ export const bookings = {
     every: 'Every %{weekday}',
     request: 'Request a fixed time',
     requestHint: 'The same time every week, booked for you',
-    next: 'next on %{date}',
+    next: 'Next: %{date}',
     note: 'Your note',
     statuses: {
       pending: 'Pending',
@@ -82,7 +82,8 @@ export const bookings = {
     sent: 'Request sent to the management.',
     noRoom: 'You need an apartment in a building with a laundry room.',
     errors: {
-      outsideHours: 'The room is open %{hours}.',
+      beforeOpening: 'Opens at %{time}.',
+      afterClosing: 'Closes at %{time}.',
       tooShort: 'End at least %{duration} after the start.',
     },
   },

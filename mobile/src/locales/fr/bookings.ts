@@ -40,7 +40,7 @@ export const bookings = {
     every: 'Chaque %{weekday}',
     request: 'Demander un créneau fixe',
     requestHint: 'Réservé chaque semaine à la même heure',
-    next: 'prochain le %{date}',
+    next: 'Prochain : %{date}',
     note: 'Votre remarque',
     statuses: {
       pending: 'En attente',
@@ -83,7 +83,8 @@ export const bookings = {
     sent: 'Demande envoyée à la gérance.',
     noRoom: 'Il vous faut un appartement dans un immeuble avec buanderie.',
     errors: {
-      outsideHours: 'Ouverture : %{hours}.',
+      beforeOpening: 'Ouvre à %{time}.',
+      afterClosing: 'Ferme à %{time}.',
       tooShort: 'Au moins %{duration} après le début.',
     },
   },

@@ -40,7 +40,7 @@ export const bookings = {
     every: 'Ogni %{weekday}',
     request: 'Richiedi un turno fisso',
     requestHint: 'Prenotato ogni settimana alla stessa ora',
-    next: 'prossimo: %{date}',
+    next: 'Prossimo: %{date}',
     note: 'La sua nota',
     statuses: {
       pending: 'In attesa',
@@ -82,7 +82,8 @@ export const bookings = {
     sent: 'Richiesta inviata all’amministrazione.',
     noRoom: 'Serve un appartamento in uno stabile con lavanderia.',
     errors: {
-      outsideHours: 'Apertura: %{hours}.',
+      beforeOpening: 'Apre alle %{time}.',
+      afterClosing: 'Chiude alle %{time}.',
       tooShort: 'Almeno %{duration} dopo l’inizio.',
     },
   },

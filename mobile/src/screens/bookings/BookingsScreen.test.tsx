@@ -166,7 +166,7 @@ describe('the waitlist', () => {
 describe('fixed times', () => {
   test.each([
     [{ status: 'pending' }, 'Pending'],
-    [{ status: 'approved', nextDate: '2027-01-12' }, 'next on 12 January, Approved'],
+    [{ status: 'approved', nextDate: '2027-01-12' }, 'Next: 12 January, Approved'],
     [{ status: 'rejected' }, 'Declined'],
   ] as const)('a row shows %j', async (overrides, expectedText) => {
     await renderBookings([], { 'GET /fixed-requests': { items: [buildFixedRequest(overrides)] } });

@@ -77,8 +77,8 @@ test('typed times may lie off the slot grid', async () => {
 });
 
 test.each([
-  ['6', '9', 'The room is open 07:00–19:00.'],
-  ['17', '20', 'The room is open 07:00–19:00.'],
+  ['6', '9', 'Opens at 07:00.'],
+  ['17', '20', 'Closes at 19:00.'],
   ['9', '9:30', 'End at least 1 h after the start.'],
   ['11', '9', 'End at least 1 h after the start.'],
   ['soon', '9', 'Enter a time such as 07:30.'],
