@@ -21,7 +21,7 @@ test('questions, tips and search', async ({ scenario, openApp, t }) => {
   await expect(page.getByText(t('help.search.emptyTitle'))).toBeVisible();
   await capture(page, 'help-search-empty');
 
-  await getButton(page, t('help.search.clear')).click();
+  await getButton(page, t('common.clearSearch')).click();
   await setOffline(page, true);
   await expect(page.getByText(t('common.offline.banner')).last()).toBeVisible();
   await capture(page, 'help-offline');

@@ -6,8 +6,7 @@ import type { Room, Schema } from '../../api/types';
 import { ROOM_TARGET, type FaultReportValues } from '../../hooks/useFaultReportForm';
 import { useTranslation } from '../../locales';
 import { spacing } from '../../theme';
-import { ChipGroup, FormTextField, SectionHeading } from '../ui';
-import { FieldError } from './FieldError';
+import { ChipGroup, FieldError, FormTextField, SectionHeading } from '../ui';
 import { KnownFaultsNotice } from './KnownFaultsNotice';
 import { PhotoField } from './PhotoField';
 

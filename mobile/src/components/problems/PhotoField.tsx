@@ -5,8 +5,7 @@ import { useAdapters } from '../../context/AdaptersContext';
 import type { PickedPhoto } from '../../device/adapters';
 import { useTranslation } from '../../locales';
 import { radii, useColors } from '../../theme';
-import { ListRow, RoundButton } from '../ui';
-import { FieldError } from './FieldError';
+import { FieldError, ListRow, RoundButton } from '../ui';
 
 type PhotoFieldProps = {
   photo: PickedPhoto | null;

@@ -3,9 +3,8 @@ import { useState } from 'react';
 
 import type { Membership } from '../../api/types';
 import { useTranslation } from '../../locales';
-import { ListRow, SectionHeading } from '../ui';
+import { ListRow, SectionHeading, SheetRow } from '../ui';
 import { MembershipDetails } from './MembershipDetails';
-import { SheetRow } from './SheetRow';
 
 /** A manager can have dozens of buildings, which would push Sign out far down. */
 const COLLAPSED_ROW_COUNT = 4;

@@ -5,8 +5,7 @@ import { limits } from '../../api/limits';
 import { LANGUAGE_NAMES, LANGUAGES, selectLanguage, useLanguage } from '../../context/languageStore';
 import { useUpdateMe } from '../../hooks/useMe';
 import { useTranslation } from '../../locales';
-import { FormTextField, RadioRow, SheetContent, SheetDiscardGuard, WriteButton } from '../ui';
-import { SheetRow } from './SheetRow';
+import { FormTextField, RadioRow, SheetContent, SheetDiscardGuard, SheetRow, WriteButton } from '../ui';
 
 function NameForm({ displayName, onClose }: { displayName: string; onClose: () => void }) {
   const t = useTranslation();

@@ -9,8 +9,7 @@ import { spacing } from '../../theme';
 import { formatAlarmLead } from '../../timers/sessionFormat';
 import { describeError } from '../../utils/describeError';
 import { formatDuration } from '../../utils/format';
-import { ChipGroup, Notice, SheetContent, SwitchRow, WriteButton } from '../ui';
-import { SheetRow } from './SheetRow';
+import { ChipGroup, Notice, SheetContent, SheetRow, SwitchRow, WriteButton } from '../ui';
 
 const LEAD_MINUTES = [15, 30, 60, 120, 240, 720, 1440];
 

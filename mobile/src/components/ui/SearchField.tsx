@@ -29,7 +29,7 @@ export function SearchField({ label, query, onChange }: SearchFieldProps) {
       </View>
       {query !== '' && (
         <View style={styles.clearButton}>
-          <RoundButton icon="close" label={t('help.search.clear')} onPress={() => onChange('')} />
+          <RoundButton icon="close" label={t('common.clearSearch')} onPress={() => onChange('')} />
         </View>
       )}
     </View>

@@ -5,6 +5,7 @@ export const common = {
   done: 'Fertig',
   save: 'Speichern',
   retry: 'Erneut versuchen',
+  clearSearch: 'Suche löschen',
   optional: 'Optional',
   loading: 'Wird geladen',
   loadFailed: 'Laden fehlgeschlagen',

@@ -1,7 +1,6 @@
 export const help = {
   search: {
     label: 'Hilfe durchsuchen',
-    clear: 'Suche löschen',
     emptyTitle: 'Keine Antwort gefunden',
     emptyMessage: 'Versuchen Sie ein anderes Wort oder fragen Sie uns direkt.',
   },

@@ -5,6 +5,7 @@ export const common = {
   done: 'Done',
   save: 'Save',
   retry: 'Try again',
+  clearSearch: 'Clear search',
   optional: 'Optional',
   loading: 'Loading',
   loadFailed: 'This did not load',

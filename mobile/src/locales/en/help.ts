@@ -1,7 +1,6 @@
 export const help = {
   search: {
     label: 'Search the help',
-    clear: 'Clear search',
     emptyTitle: 'No answer found',
     emptyMessage: 'Try another word, or ask us directly.',
   },

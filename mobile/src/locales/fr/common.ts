@@ -5,6 +5,7 @@ export const common = {
   done: 'Terminé',
   save: 'Enregistrer',
   retry: 'Réessayer',
+  clearSearch: 'Effacer la recherche',
   optional: 'Facultatif',
   loading: 'Chargement',
   loadFailed: 'Le chargement a échoué',

@@ -1,7 +1,6 @@
 export const help = {
   search: {
     label: 'Rechercher dans l’aide',
-    clear: 'Effacer la recherche',
     emptyTitle: 'Aucune réponse trouvée',
     emptyMessage: 'Essayez un autre mot ou posez-nous la question.',
   },

@@ -5,6 +5,7 @@ export const common = {
   done: 'Fatto',
   save: 'Salva',
   retry: 'Riprova',
+  clearSearch: 'Cancella la ricerca',
   optional: 'Facoltativo',
   loading: 'Caricamento',
   loadFailed: 'Caricamento non riuscito',

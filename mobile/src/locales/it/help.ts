@@ -1,7 +1,6 @@
 export const help = {
   search: {
     label: 'Cerca nell’aiuto',
-    clear: 'Cancella la ricerca',
     emptyTitle: 'Nessuna risposta trovata',
     emptyMessage: 'Provi con un’altra parola o ce lo chieda direttamente.',
   },

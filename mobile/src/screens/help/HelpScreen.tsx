@@ -11,10 +11,10 @@ import {
   ListRow,
   QueryContent,
   Screen,
+  SearchField,
   SectionHeading,
   Sheet,
 } from '../../components/ui';
-import { SearchField } from '../../components/ui/SearchField';
 import { useFaq } from '../../hooks/useFaq';
 import { useTranslation } from '../../locales';
 import { searchFaq } from '../../utils/textSearch';

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { spacing } from '../../theme';
-import { AppText } from '../ui';
+import { AppText } from './AppText';
 
 /** The error under a control other than a text field. */
 export function FieldError({ message }: { message: string | undefined }) {

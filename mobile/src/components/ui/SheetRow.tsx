@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
-import { ListRow, Sheet } from '../ui';
-import type { ListRowProps } from '../ui/ListRow';
+import { ListRow, type ListRowProps } from './ListRow';
+import { Sheet } from './Sheet';
 
 type SheetRowProps = Omit<ListRowProps, 'onPress' | 'chevron'> & {
   renderSheet: (closeSheet: () => void) => ReactNode;
