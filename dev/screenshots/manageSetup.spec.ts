@@ -16,6 +16,11 @@ test('a new building, step by step', async ({ server, createUser, openApp, t }) 
   await expect(getButton(page, t('manage.setup.room.action'))).toBeVisible();
   await capture(page, 'manage-setup-steps');
 
+  await getButton(page, t('manage.members.title')).click();
+  await expect(page.getByText(t('manage.members.empty'))).toBeVisible();
+  await capture(page, 'manage-members-empty');
+  await getButton(page, t('common.back')).click();
+
   await getButton(page, t('manage.setup.room.action')).click();
   await expect(page.getByText('19:00–21:00')).toBeVisible();
   await capture(page, 'manage-room-new');

@@ -36,6 +36,10 @@ export function InvitationForm({ membership, onCreated }: InvitationFormProps) {
     onSuccess: onCreated,
   });
 
+  function changeRole(role: Schema['Role']): void {
+    if (role !== roleField.value) reset(getProposedInvitation(role));
+  }
+
   return (
     <SheetContent
       title={t('manage.invitations.new')}
@@ -53,7 +57,7 @@ export function InvitationForm({ membership, onCreated }: InvitationFormProps) {
             label={t('manage.invitations.role')}
             options={ROLES.map((value) => ({ value, label: t(`common.roles.${value}`) }))}
             value={roleField.value}
-            onChange={(role) => reset(getProposedInvitation(role))}
+            onChange={changeRole}
           />
         </FieldGroup>
         <FormNumberField
