@@ -147,7 +147,7 @@ test('bookings and blocks', async ({ scenario, openApp, t }) => {
   await blockPeriod(scenario, '2027-01-22 09:00', '2027-01-22 11:00', 'Dryer service');
   const page = await openApp(manager);
   await openSection(page, t, 'bookings');
-  await expect(page.getByText(t('manage.bookings.checkedIn'))).toBeVisible();
+  await expect(page.getByLabel('09:00–11:00').first()).toBeVisible();
   await capture(page, 'manage-bookings');
 
   await getButton(page, t('common.back')).click();

@@ -137,6 +137,11 @@ test('long names, 40 buildings and 8 appliances', async ({ createScenario, openA
   await expect(getButton(page, 'Zelgstrasse 1')).toBeVisible();
   await capture(page, 'manage-long-buildings');
 
+  await page.getByRole('searchbox').fill('Seestrasse');
+  await page.getByText(t('manage.buildings.noMatch')).scrollIntoViewIfNeeded();
+  await capture(page, 'manage-buildings-no-match');
+  await page.getByRole('searchbox').fill('haus b');
+
   await getButton(page, LONG_BUILDING_NAME).click();
   await expect(getButton(page, LONG_ROOM_NAME)).toBeVisible();
   await capture(page, 'manage-long-building');

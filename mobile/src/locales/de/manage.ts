@@ -46,6 +46,9 @@ export const manage = {
     namePlaceholder: 'Strasse und Nummer',
     managerOrg: 'Verwaltet von',
     empty: 'Noch keine Liegenschaften',
+    search: 'Liegenschaft suchen',
+    noMatch: 'Keine Liegenschaft gefunden',
+    noMatchHint: 'Versuchen Sie es mit einem Teil des Namens oder der Strasse.',
     people: 'Personen',
     roomCount: {
       one: '%{count} Waschküche',
@@ -184,7 +187,7 @@ export const manage = {
     share: 'Nachricht teilen',
     language: 'Sprache der Nachricht',
     revoke: 'Widerrufen',
-    revokeTitle: '%{code} widerrufen?',
+    revokeTitle: 'Code widerrufen?',
     revokeMessage: 'Mit diesem Code kann niemand mehr beitreten. Wer bereits beigetreten ist, bleibt.',
     message: {
       tenant: 'Guten Tag, die Waschküche der Liegenschaft %{buildingName} reservieren Sie mit der App Oblo.',

@@ -46,6 +46,9 @@ export const manage = {
     namePlaceholder: 'Street and number',
     managerOrg: 'Managed by',
     empty: 'No buildings yet',
+    search: 'Find a building',
+    noMatch: 'No building found',
+    noMatchHint: 'Try a part of its name or street.',
     people: 'People',
     roomCount: {
       one: '%{count} room',
@@ -182,7 +185,7 @@ export const manage = {
     share: 'Share message',
     language: 'Language of the message',
     revoke: 'Revoke',
-    revokeTitle: 'Revoke %{code}?',
+    revokeTitle: 'Revoke this code?',
     revokeMessage: 'Nobody can join with this code any more. Those who have joined stay.',
     message: {
       tenant: 'Hello, the laundry room at %{buildingName} is booked with the Oblo app.',

@@ -46,6 +46,9 @@ export const manage = {
     namePlaceholder: 'Rue et numéro',
     managerOrg: 'Géré par',
     empty: 'Pas encore d’immeuble',
+    search: 'Chercher un immeuble',
+    noMatch: 'Aucun immeuble trouvé',
+    noMatchHint: 'Essayez une partie du nom ou de la rue.',
     people: 'Personnes',
     roomCount: {
       one: '%{count} buanderie',
@@ -185,7 +188,7 @@ export const manage = {
     share: 'Partager le message',
     language: 'Langue du message',
     revoke: 'Révoquer',
-    revokeTitle: 'Révoquer %{code} ?',
+    revokeTitle: 'Révoquer ce code ?',
     revokeMessage: 'Plus personne ne pourra utiliser ce code. Les membres actuels restent.',
     message: {
       tenant: 'Bonjour, la buanderie de l’immeuble %{buildingName} se réserve avec l’app Oblo.',
@@ -268,7 +271,7 @@ export const manage = {
     acknowledge: 'Prendre en charge',
     resolve: 'Marquer comme résolu',
     resolveAll: 'Tout marquer comme résolu',
-    resolvedToast: 'Résolu. Un avis part à qui l’a signalé.',
+    resolvedToast: 'Résolu. L’auteur du signalement en est informé.',
   },
   feedback: {
     title: 'Avis',

@@ -46,6 +46,9 @@ export const manage = {
     namePlaceholder: 'Via e numero',
     managerOrg: 'Amministrato da',
     empty: 'Ancora nessuno stabile',
+    search: 'Cerca uno stabile',
+    noMatch: 'Nessuno stabile trovato',
+    noMatchHint: 'Provi con una parte del nome o della via.',
     people: 'Persone',
     roomCount: {
       one: '%{count} lavanderia',
@@ -185,7 +188,7 @@ export const manage = {
     share: 'Condividi messaggio',
     language: 'Lingua del messaggio',
     revoke: 'Revoca',
-    revokeTitle: 'Revocare %{code}?',
+    revokeTitle: 'Revocare il codice?',
     revokeMessage: 'Nessuno potrà più accedere con questo codice. Chi è già membro resta.',
     message: {
       tenant: 'Buongiorno, la lavanderia dello stabile %{buildingName} si prenota con l’app Oblo.',

@@ -6,16 +6,24 @@ import { BuildingRow } from '../../components/manage/buildings/BuildingRow';
 import { BuildingsSummary } from '../../components/manage/buildings/BuildingsSummary';
 import { LatestFeedback } from '../../components/manage/feedback/LatestFeedback';
 import { EmptyState, ListScreen, RoundButton, TabHeader } from '../../components/ui';
+import { SearchField } from '../../components/ui/SearchField';
 import { useBuildings, useManageRefresh } from '../../hooks/useManageQueries';
 import { useMemberships } from '../../hooks/useMe';
 import { useTranslation } from '../../locales';
+import { matchesQuery } from '../../utils/textSearch';
+
+/** Fewer buildings are quicker to scan than to search. */
+const MIN_COUNT_WITH_SEARCH = 8;
 
 export function BuildingsScreen() {
   const t = useTranslation();
   const navigation = useNavigation();
-  const buildings = useBuildings();
+  const { data: buildings, error, refetch } = useBuildings();
   const refreshData = useManageRefresh();
   const [isAdding, setAdding] = useState(false);
+  const [searchText, setSearchText] = useState('');
+  const isSearching = searchText !== '';
+  const matches = buildings?.filter(({ name }) => matchesQuery(name, searchText));
   const managerMemberships = useMemberships().filter(({ role }) => role === 'manager');
   const managerOrgs = Array.from(new Set(managerMemberships.map(({ managerOrg }) => managerOrg)));
   const openBuilding = (buildingId: string) => navigation.navigate('ManageBuilding', { buildingId });
@@ -32,19 +40,32 @@ export function BuildingsScreen() {
             }
           />
         }
-        query={buildings}
+        query={{ data: matches, error, refetch }}
         onRefresh={refreshData}
         keyExtractor={({ id }) => id}
-        listHeader={buildings.data && <BuildingsSummary buildings={buildings.data} />}
+        listHeader={
+          buildings && (
+            <>
+              <BuildingsSummary buildings={buildings} />
+              {(isSearching || buildings.length >= MIN_COUNT_WITH_SEARCH) && (
+                <SearchField
+                  label={t('manage.buildings.search')}
+                  query={searchText}
+                  onChange={setSearchText}
+                />
+              )}
+            </>
+          )
+        }
         renderItem={({ item, index }) => (
           <BuildingRow building={item} divider={index > 0} onPress={() => openBuilding(item.id)} />
         )}
-        listFooter={<LatestFeedback />}
+        listFooter={isSearching ? undefined : <LatestFeedback />}
         emptyState={
           <EmptyState
-            icon="office-building-outline"
-            title={t('manage.buildings.empty')}
-            message={t('manage.buildings.newHint')}
+            icon={isSearching ? 'magnify' : 'office-building-outline'}
+            title={t(isSearching ? 'manage.buildings.noMatch' : 'manage.buildings.empty')}
+            message={t(isSearching ? 'manage.buildings.noMatchHint' : 'manage.buildings.newHint')}
             action={{ label: t('manage.buildings.add'), onPress: () => setAdding(true) }}
           />
         }

@@ -5,7 +5,6 @@ import { cancelManagedBooking } from '../../../api/managedBookings';
 import type { Schema } from '../../../api/types';
 import { useManageWrite } from '../../../hooks/useManageWrite';
 import { useTranslation } from '../../../locales';
-import { joinLabels } from '../../../schedule/labels';
 import { formatApartment, formatShortInterval } from '../../../utils/manageText';
 import { FormTextField, SheetContent, SheetDiscardGuard, WriteButton } from '../../ui';
 import { FieldStack } from '../FieldStack';
@@ -27,7 +26,7 @@ export function CancelBookingForm({ booking, proposedReason = '', onCancelled }:
   return (
     <SheetContent
       title={t('manage.bookings.cancelTitle')}
-      description={joinLabels(formatApartment(booking.apartmentLabel), formatShortInterval(booking))}
+      description={`${formatShortInterval(booking)}\n${formatApartment(booking.apartmentLabel)}`}
       footer={
         <WriteButton
           write={cancel}

@@ -65,7 +65,7 @@ export function InvitationDetails({ invitation, membership, onRevoked }: Invitat
           <ConfirmedAction
             label={t('manage.invitations.revoke')}
             buttonProps={{ compact: true }}
-            title={t('manage.invitations.revokeTitle', { code })}
+            title={t('manage.invitations.revokeTitle')}
             message={t('manage.invitations.revokeMessage')}
             write={() => revokeInvitation(invitation.id)}
             onSuccess={onRevoked}
