@@ -1,6 +1,7 @@
 package mail_test
 
 import (
+	"crypto/tls"
 	"testing"
 
 	"github.com/stretchr/testify/require"
@@ -53,6 +54,40 @@ func TestSMTPMailerReportsTemporaryRefusalWithoutTheAddress(t *testing.T) {
 	require.ErrorContains(t, err, "451")
 	require.NotErrorIs(t, err, mail.ErrRecipientRejected)
 	require.NotContains(t, err.Error(), recipient)
+}
+
+func TestSMTPMailerDoesNotAttributeARelayRefusalToTheAddress(t *testing.T) {
+	server := smtptest.Start(t)
+	server.SetBehavior(smtptest.RefuseRelaying)
+
+	err := server.NewMailer().Send(t.Context(), mail.Message{To: recipient, Text: "text"})
+
+	require.ErrorContains(t, err, "550 5.7.1")
+	require.NotErrorIs(t, err, mail.ErrRecipientRejected)
+}
+
+func TestSMTPMailerSendsAnAccentedDomainInASCII(t *testing.T) {
+	server := smtptest.Start(t)
+
+	require.NoError(t, server.NewMailer().Send(t.Context(), mail.Message{To: "anna@müller.example", ReplyTo: "ben@genève.example", Text: "text"}))
+
+	messages := server.ListMessages("anna@xn--mller-kva.example")
+	require.Len(t, messages, 1)
+	require.Equal(t, "ben@xn--genve-6ra.example", messages[0].ReplyTo)
+}
+
+func TestSMTPMailerRefusesAnUntrustedCertificate(t *testing.T) {
+	for _, security := range []string{"starttls", "tls"} {
+		t.Run(security, func(t *testing.T) {
+			server, _ := smtptest.StartEncrypted(t, security)
+			mailer, err := mail.NewSMTPMailer(mail.SMTPOptions{Host: "127.0.0.1", Port: server.Port, From: "oblo@example.com", Security: security})
+			require.NoError(t, err)
+
+			err = mailer.Send(t.Context(), mail.Message{To: recipient, Text: "text"})
+
+			require.ErrorAs(t, err, new(*tls.CertificateVerificationError))
+		})
+	}
 }
 
 func TestSMTPMailerRequiresEncryptionByDefault(t *testing.T) {

@@ -4,10 +4,13 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"net/textproto"
+	"slices"
 	"strings"
 	"time"
 
 	gomail "github.com/wneessen/go-mail"
+	"golang.org/x/net/idna"
 )
 
 // smtpTimeout bounds each phase of an SMTP session, so that sign-in answers before the app's request timeout.
@@ -80,10 +83,10 @@ func (m *SMTPMailer) encodeMessage(message Message) (*gomail.Msg, error) {
 		return nil, fmt.Errorf("set sender: %w", err)
 	}
 	// go-mail's parse errors quote the address, so they are not wrapped.
-	if encoded.To(message.To) != nil {
+	if encoded.To(encodeDomain(message.To)) != nil {
 		return nil, fmt.Errorf("parse To: %w", ErrRecipientRejected)
 	}
-	if message.ReplyTo != "" && encoded.ReplyTo(message.ReplyTo) != nil {
+	if message.ReplyTo != "" && encoded.ReplyTo(encodeDomain(message.ReplyTo)) != nil {
 		return nil, errors.New("parse ReplyTo: malformed address")
 	}
 	encoded.Subject(strings.Join(strings.Fields(message.Subject), " "))
@@ -95,14 +98,36 @@ func (m *SMTPMailer) encodeMessage(message Message) (*gomail.Msg, error) {
 	return encoded, nil
 }
 
-// redactSendError keeps the step and status code of a refusal and omits the reply text, which names the recipient.
+// encodeDomain converts a domain such as müller.ch to ASCII, which needs no SMTP extension.
+// Any other address is returned as it is, for the SMTP server to judge.
+func encodeDomain(address string) string {
+	localPart, domain, _ := strings.Cut(address, "@")
+	asciiDomain, err := idna.Lookup.ToASCII(domain)
+	if err != nil {
+		return address
+	}
+	return localPart + "@" + asciiDomain
+}
+
+// redactSendError keeps the status of a refusal and omits the reply text, which may name the recipient or the account.
 func redactSendError(err error) error {
-	sendError, isRefusal := errors.AsType[*gomail.SendError](err)
-	if !isRefusal {
-		return fmt.Errorf("send mail: %w", err)
+	if sendError, ok := errors.AsType[*gomail.SendError](err); ok {
+		status := strings.TrimSpace(fmt.Sprintf("SMTP status %d %s", sendError.ErrorCode(), sendError.EnhancedStatusCode()))
+		if isRecipientRejected(sendError) {
+			return fmt.Errorf("send mail: %s: %w", status, ErrRecipientRejected)
+		}
+		return fmt.Errorf("send mail: %s: %s", sendError.Reason, status)
 	}
-	if sendError.Reason == gomail.ErrSMTPRcptTo && sendError.ErrorCode() >= 500 {
-		return fmt.Errorf("send mail: SMTP status %d: %w", sendError.ErrorCode(), ErrRecipientRejected)
+	if reply, ok := errors.AsType[*textproto.Error](err); ok {
+		return fmt.Errorf("send mail: greeting, STARTTLS or authentication refused: SMTP status %d", reply.Code)
 	}
-	return fmt.Errorf("send mail: %s: SMTP status %d", sendError.Reason, sendError.ErrorCode())
+	return fmt.Errorf("send mail: %w", err)
+}
+
+// isRecipientRejected is false for a refusal to relay or a demand to authenticate (530, 554, or 5.7.x in
+// RFC 3463). Servers send those in reply to the recipient too, but the operator can fix them.
+func isRecipientRejected(sendError *gomail.SendError) bool {
+	return sendError.Reason == gomail.ErrSMTPRcptTo &&
+		slices.Contains([]int{501, 550, 551, 553}, sendError.ErrorCode()) &&
+		!strings.HasPrefix(sendError.EnhancedStatusCode(), "5.7.")
 }

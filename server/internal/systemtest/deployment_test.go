@@ -28,6 +28,8 @@ type deployment struct {
 	// Processes connect to databaseURL and smtpPort, which a test may point elsewhere first.
 	databaseURL string
 	smtpPort    int
+	// environment adds to the processes' variables, or overrides them.
+	environment []string
 }
 
 func newDeployment(t *testing.T) *deployment {

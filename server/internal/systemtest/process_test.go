@@ -40,6 +40,7 @@ func (d *deployment) newCommand(arguments ...string) *exec.Cmd {
 		"UPLOAD_DIRECTORY=" + d.Settings.UploadDirectory,
 		"SMTP_HOST=127.0.0.1", "SMTP_PORT=" + strconv.Itoa(d.smtpPort), "SMTP_SECURITY=none", "SMTP_FROM=oblo@example.com",
 	}
+	command.Env = append(command.Env, d.environment...)
 	return command
 }
 

@@ -7,6 +7,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"oblo/api"
+	"oblo/internal/mail"
 )
 
 var signInCodePattern = regexp.MustCompile(`\b\d{8}\b`)
@@ -23,7 +24,12 @@ func (s *Server) GetLatestSignInCode(recipient string) string {
 	s.t.Helper()
 	messages := s.Mailer.ListMessages(recipient)
 	require.NotEmpty(s.t, messages, "no mail to %s", recipient)
-	return signInCodePattern.FindString(messages[len(messages)-1].Text)
+	return FindSignInCode(messages[len(messages)-1])
+}
+
+// FindSignInCode returns the code in a sign-in mail.
+func FindSignInCode(message mail.Message) string {
+	return signInCodePattern.FindString(message.Text)
 }
 
 // SignIn opens a session through the API.

@@ -3,6 +3,7 @@ package smtptest
 
 import (
 	"context"
+	"crypto/tls"
 	"io"
 	"log"
 	"net"
@@ -27,6 +28,8 @@ const (
 	Accept Behavior = iota
 	RefuseTemporarily
 	RefusePermanently
+	// RefuseRelaying answers as a server does that expects authentication or another sender.
+	RefuseRelaying
 	// Hang never answers, even after the behavior has changed.
 	Hang
 )
@@ -42,16 +45,28 @@ type Server struct {
 	messages       []mail.Message
 }
 
-// Start returns an accepting server that stops with the test.
+// Start returns an accepting server without encryption that stops with the test.
 func Start(t testing.TB) *Server {
+	t.Helper()
+	return start(t, listenOnLoopback(t), nil)
+}
+
+func listenOnLoopback(t testing.TB) net.Listener {
 	t.Helper()
 	listener, err := new(net.ListenConfig).Listen(t.Context(), "tcp", "127.0.0.1:0")
 	require.NoError(t, err)
+	return listener
+}
+
+// start requires authentication, which go-smtp offers only over TLS, unless tlsConfig is nil.
+func start(t testing.TB, listener net.Listener, tlsConfig *tls.Config) *Server {
+	t.Helper()
 	address, _ := listener.Addr().(*net.TCPAddr)
 	server := &Server{Port: address.Port, t: t}
 	smtpServer := smtp.NewServer(smtp.BackendFunc(func(*smtp.Conn) (smtp.Session, error) {
-		return &session{server: server}, nil
+		return &session{server: server, needsAuthentication: tlsConfig != nil}, nil
 	}))
+	smtpServer.TLSConfig = tlsConfig
 	smtpServer.ErrorLog = log.New(io.Discard, "", 0)
 	go func() { _ = smtpServer.Serve(listener) }()
 	context.AfterFunc(t.Context(), func() { _ = listener.Close() })
@@ -95,13 +110,20 @@ func (s *Server) WaitForMessage(recipient string, index int) mail.Message {
 }
 
 type session struct {
-	server     *Server
-	recipients []string
+	server              *Server
+	needsAuthentication bool
+	recipients          []string
 }
 
-func (s *session) Mail(string, *smtp.MailOptions) error { return nil }
-func (s *session) Reset()                               { s.recipients = nil }
-func (s *session) Logout() error                        { return nil }
+func (s *session) Reset()        { s.recipients = nil }
+func (s *session) Logout() error { return nil }
+
+func (s *session) Mail(string, *smtp.MailOptions) error {
+	if s.needsAuthentication {
+		return smtp.ErrAuthRequired
+	}
+	return nil
+}
 
 func (s *session) Rcpt(recipient string, _ *smtp.RcptOptions) error {
 	s.server.mutex.Lock()
@@ -113,6 +135,8 @@ func (s *session) Rcpt(recipient string, _ *smtp.RcptOptions) error {
 		return &smtp.SMTPError{Code: 451, Message: recipient + " is unavailable"}
 	case RefusePermanently:
 		return &smtp.SMTPError{Code: 550, Message: recipient + " is unknown"}
+	case RefuseRelaying:
+		return &smtp.SMTPError{Code: 550, EnhancedCode: smtp.EnhancedCode{5, 7, 1}, Message: "relaying to " + recipient + " denied"}
 	case Hang:
 		<-s.server.t.Context().Done()
 		return s.server.t.Context().Err()
