@@ -58,6 +58,15 @@ func TestSignInIgnoresTheCaseAndPaddingOfTheAddress(t *testing.T) {
 	assert.Equal(t, firstUser.ID, session.User.ID)
 }
 
+func TestSignInIgnoresInvisibleCharactersAroundAPastedAddress(t *testing.T) {
+	t.Parallel()
+	server := testkit.NewServer(t)
+
+	requestSignInCode(server, "\u202a"+annaEmail+"\u202c\u200b", api.LanguageEn).RequireStatus(http.StatusNoContent)
+
+	assert.Len(t, server.Mailer.ListMessages(annaEmail), 1)
+}
+
 func TestSignInKeepsTheLanguageOfAnExistingUser(t *testing.T) {
 	t.Parallel()
 	server := testkit.NewServer(t)

@@ -12,7 +12,7 @@ import (
 // normalizeEmail returns the trimmed, lower-cased address. It accepts only a bare
 // address with a dotted domain, so that one mailbox has one spelling.
 func normalizeEmail(input string) (string, error) {
-	email := strings.ToLower(text.CleanLine(input))
+	email := strings.ToLower(text.CleanLine(text.TrimInvisible(input)))
 	parsed, err := mail.ParseAddress(email)
 	if err != nil || parsed.Address != email {
 		return "", newInvalidEmailError()

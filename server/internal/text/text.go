@@ -52,6 +52,12 @@ func RequireOptionalLine(field string, value *string) (*string, error) {
 	return &line, err
 }
 
+// TrimInvisible removes leading and trailing white space, control characters and format
+// characters, such as the direction marks around text that was copied from a contact.
+func TrimInvisible(value string) string {
+	return strings.TrimFunc(value, func(character rune) bool { return !isVisible(character) })
+}
+
 // ToComparisonKey returns a key that is equal for values that differ only in case,
 // white space, invisible characters or Unicode form.
 func ToComparisonKey(value string) string {
