@@ -58,7 +58,6 @@ func run(ctx context.Context, shouldSeed bool) error {
 	}
 	defer pool.Close()
 
-	// Each database has its own directory, because a job deletes photos that its database does not name.
 	uploadDirectory := filepath.Join("output", "uploads", pool.Config().ConnConfig.Database)
 	if err := os.MkdirAll(uploadDirectory, 0o750); err != nil {
 		return fmt.Errorf("create upload directory: %w", err)

@@ -47,9 +47,3 @@ SET status = CASE
     WHEN EXISTS (SELECT FROM fault_reports WHERE appliance_id = appliances.id AND fault_reports.status <> 'resolved')
     THEN 'faulty' ELSE 'ok' END
 WHERE appliances.id = @id;
-
--- name: ListOrphanedPhotos :many
-SELECT id, photo_name::text AS photo_name FROM fault_reports WHERE reporter_id IS NULL AND photo_name IS NOT NULL;
-
--- name: ClearFaultReportPhoto :exec
-UPDATE fault_reports SET photo_name = NULL WHERE id = @id;

@@ -7,10 +7,12 @@ import (
 	"net/http"
 	"os"
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/require"
 
 	"oblo/api"
+	"oblo/internal/httpapi"
 	"oblo/internal/testkit/phototest"
 )
 
@@ -95,6 +97,42 @@ func TestAccountDeletionRemovesThePhotoAndKeepsAnAnonymousReport(t *testing.T) {
 	require.Zero(t, f.countPhotoFiles())
 	report.ApartmentLabel, report.PhotoURL = nil, nil
 	require.Equal(t, []api.FaultReport{report}, f.listBuildingFaults(false))
+}
+
+// failCommits makes the COMMIT of every new report fail, which leaves what a crash before it would leave.
+func (f *laundryFixture) failCommits() {
+	f.t.Helper()
+	_, err := f.Pool.Exec(f.t.Context(), `
+		CREATE FUNCTION fail_commit() RETURNS trigger LANGUAGE plpgsql AS $$ BEGIN RAISE 'commit failed'; END $$;
+		CREATE CONSTRAINT TRIGGER fail_commit AFTER INSERT ON fault_reports INITIALLY DEFERRED
+		FOR EACH ROW EXECUTE FUNCTION fail_commit()`)
+	require.NoError(f.t, err)
+}
+
+func TestJobDeletesThePhotoOfAReportThatWasNeverCommitted(t *testing.T) {
+	t.Parallel()
+	f := newLaundryFixture(t)
+	keptReport := f.reportWasher(f.neighbour, newSmallJPEG(t))
+	f.failCommits()
+	f.tenant.PostFaultForm(f.newFaultFields(nil), newSmallJPEG(t)).RequireStatus(http.StatusInternalServerError)
+
+	f.Clock.Advance(time.Hour)
+	require.NoError(t, f.App.Jobs.RunOnce(t.Context()))
+
+	require.Equal(t, 1, f.countPhotoFiles())
+	f.manager.Get(*keptReport.PhotoURL).RequireStatus(http.StatusOK)
+}
+
+func TestJobKeepsAPhotoWhoseReportMayStillCommit(t *testing.T) {
+	t.Parallel()
+	f := newLaundryFixture(t)
+	f.failCommits()
+	f.tenant.PostFaultForm(f.newFaultFields(nil), newSmallJPEG(t)).RequireStatus(http.StatusInternalServerError)
+
+	f.Clock.Advance(httpapi.UploadTimeout)
+	require.NoError(t, f.App.Jobs.RunOnce(t.Context()))
+
+	require.Equal(t, 1, f.countPhotoFiles())
 }
 
 func TestJobDeletesOnlyThePhotosThatAnInterruptedAccountDeletionLeft(t *testing.T) {

@@ -73,13 +73,13 @@ func (s *Service) storeReport(ctx context.Context, reporter db.Membership, input
 		CreatedAt:   s.clock.Now(),
 	}
 	if input.Photo != nil {
-		photoName, err := s.photos.Save(ctx, input.Photo)
+		photoName, err := s.savePendingPhoto(ctx, input.Photo)
 		if err != nil {
 			return err
 		}
 		params.PhotoName = &photoName
 	}
-	// A COMMIT that returns an error may still have succeeded, so only an earlier failure deletes the photo.
+	// A COMMIT that returns an error may still have succeeded, so that case is left to DeleteOrphanedPhotos.
 	isInserted := false
 	err := s.runner.Run(ctx, func(tx *transaction.Tx) error {
 		err := s.insertReport(ctx, tx, reporter, params)
@@ -87,7 +87,7 @@ func (s *Service) storeReport(ctx context.Context, reporter db.Membership, input
 		return err
 	})
 	if !isInserted && params.PhotoName != nil {
-		return errors.Join(err, s.photos.Delete(*params.PhotoName))
+		return errors.Join(err, s.deletePendingPhoto(ctx, *params.PhotoName))
 	}
 	return err
 }
@@ -124,6 +124,11 @@ func (s *Service) insertReport(ctx context.Context, tx *transaction.Tx, reporter
 	}
 	if rowCount == 0 {
 		return errDuplicateID
+	}
+	if params.PhotoName != nil {
+		if err := tx.Queries.DeletePendingPhoto(ctx, *params.PhotoName); err != nil {
+			return fmt.Errorf("attach pending photo: %w", err)
+		}
 	}
 	if err := ratelimit.Consume(ctx, tx.Queries, params.CreatedAt, getReportLimit(), reporter.UserID.String()); err != nil {
 		return err

@@ -120,6 +120,8 @@ func (f *faultForm) readPhoto(part *multipart.Part) (err error) {
 	if f.photoFile, err = os.CreateTemp("", "oblo-upload-*"); err != nil {
 		return err
 	}
+	// The original may hold a location, so a crash must not leave it behind. Windows refuses to unlink an open file.
+	_ = os.Remove(f.photoFile.Name())
 	f.photoSize, err = io.Copy(f.photoFile, io.LimitReader(part, photo.MaxByteCount+1))
 	if f.photoSize > photo.MaxByteCount {
 		return photo.NewTooLargeError()

@@ -1,6 +1,8 @@
 package photo
 
 import (
+	"cmp"
+	"context"
 	"fmt"
 	"image"
 	"image/color"
@@ -59,10 +61,10 @@ func readHeader(upload *io.SectionReader) (header, error) {
 }
 
 // decodeNormalized scales before it rotates, so that no second full-size copy exists.
-func decodeNormalized(upload *io.SectionReader, format imagemeta.ImageFormat) (image.Image, error) {
-	decoded, _, err := image.Decode(newReaderFromStart(upload))
+func decodeNormalized(ctx context.Context, upload *io.SectionReader, format imagemeta.ImageFormat) (image.Image, error) {
+	decoded, _, err := image.Decode(contextReader{ctx: ctx, source: newReaderFromStart(upload)})
 	if err != nil {
-		return nil, newInvalidError()
+		return nil, cmp.Or(ctx.Err(), newInvalidError())
 	}
 	scaled := imaging.Fit(decoded, maxStoredSide, maxStoredSide, imaging.Linear)
 	upright := applyOrientation(scaled, readOrientation(upload, format))
@@ -111,4 +113,18 @@ func applyOrientation(source *image.NRGBA, orientation uint16) *image.NRGBA {
 
 func newReaderFromStart(upload *io.SectionReader) *io.SectionReader {
 	return io.NewSectionReader(upload, 0, upload.Size())
+}
+
+// contextReader fails once ctx ends. That stops a decoder, which a JPEG with thousands of scans
+// would otherwise keep busy, holding the pixel budget, long after its request has timed out.
+type contextReader struct {
+	ctx    context.Context
+	source io.Reader
+}
+
+func (r contextReader) Read(buffer []byte) (int, error) {
+	if err := r.ctx.Err(); err != nil {
+		return 0, err
+	}
+	return r.source.Read(buffer)
 }

@@ -2,15 +2,16 @@
 package photo
 
 import (
+	"bytes"
 	"context"
 	"errors"
 	"fmt"
-	"image"
 	"image/jpeg"
 	"io"
 	"io/fs"
 	"os"
 	"path/filepath"
+	"runtime/debug"
 
 	"github.com/google/uuid"
 	"golang.org/x/sync/semaphore"
@@ -34,30 +35,49 @@ func NewStore(directory string) *Store {
 	return &Store{directory: directory, pixelBudget: semaphore.NewWeighted(maxPixelCount)}
 }
 
-// Save stores upload upright, scaled down and without metadata, and returns its new name.
-func (s *Store) Save(ctx context.Context, upload *io.SectionReader) (string, error) {
+// NewName returns a file name that no other photo has.
+func NewName() string {
+	return uuid.NewString() + ".jpg"
+}
+
+// Normalize returns upload as a JPEG file that is upright, scaled down and without metadata.
+func (s *Store) Normalize(ctx context.Context, upload *io.SectionReader) ([]byte, error) {
 	header, err := readHeader(upload)
 	if err != nil {
-		return "", err
+		return nil, err
 	}
 	weight := max(header.pixelCount, minPixelWeight)
 	if err := s.pixelBudget.Acquire(ctx, weight); err != nil {
-		return "", fmt.Errorf("wait for decoding memory: %w", err)
+		return nil, fmt.Errorf("wait for decoding memory: %w", err)
 	}
 	defer s.pixelBudget.Release(weight)
+	if weight > minPixelWeight {
+		// Otherwise the next photo would be decoded beside the garbage of this one. The app sends smaller photos.
+		defer debug.FreeOSMemory()
+	}
 
-	normalized, err := decodeNormalized(upload, header.format)
+	normalized, err := decodeNormalized(ctx, upload, header.format)
 	if err != nil {
-		return "", err
+		return nil, err
 	}
-	name := uuid.NewString() + ".jpg"
-	if err := s.writeJPEG(name, normalized); err != nil {
-		return "", errors.Join(fmt.Errorf("write photo: %w", err), s.Delete(name))
+	var content bytes.Buffer
+	if err := jpeg.Encode(&content, normalized, &jpeg.Options{Quality: jpegQuality}); err != nil {
+		return nil, fmt.Errorf("encode photo: %w", err)
 	}
-	return name, nil
+	return content.Bytes(), nil
 }
 
-// Open returns the photo that Save named. The caller closes it.
+// Write creates a photo's file. It syncs it, because a committed report will refer to it.
+func (s *Store) Write(name string, content []byte) error {
+	file, err := os.OpenFile(filepath.Join(s.directory, name), os.O_WRONLY|os.O_CREATE|os.O_EXCL, 0o600) //nolint:gosec // name comes from NewName.
+	if err != nil {
+		return fmt.Errorf("create photo: %w", err)
+	}
+	_, err = file.Write(content)
+	return errors.Join(err, file.Sync(), file.Close())
+}
+
+// Open returns a photo's file. The caller closes it.
 func (s *Store) Open(name string) (io.ReadCloser, error) {
 	return os.OpenInRoot(s.directory, name)
 }
@@ -68,18 +88,4 @@ func (s *Store) Delete(name string) error {
 		return fmt.Errorf("delete photo: %w", err)
 	}
 	return nil
-}
-
-// writeJPEG syncs the file, because a committed report will refer to it.
-func (s *Store) writeJPEG(name string, content image.Image) error {
-	root, err := os.OpenRoot(s.directory)
-	if err != nil {
-		return err
-	}
-	defer func() { _ = root.Close() }()
-	file, err := root.OpenFile(name, os.O_WRONLY|os.O_CREATE|os.O_EXCL, 0o600)
-	if err != nil {
-		return err
-	}
-	return errors.Join(jpeg.Encode(file, content, &jpeg.Options{Quality: jpegQuality}), file.Sync(), file.Close())
 }

@@ -2,14 +2,12 @@ package photo_test
 
 import (
 	"bytes"
-	"encoding/base64"
+	"context"
 	"fmt"
 	"image"
 	"image/gif"
 	"image/jpeg"
 	"io"
-	"os"
-	"path/filepath"
 	"testing"
 
 	"github.com/stretchr/testify/require"
@@ -24,13 +22,10 @@ func newUpload(file []byte) *io.SectionReader {
 	return io.NewSectionReader(bytes.NewReader(file), 0, int64(len(file)))
 }
 
-// saveAndRead returns the stored file and its decoded JPEG image.
-func saveAndRead(t *testing.T, file []byte) ([]byte, image.Image) {
+// normalize returns the file that would be stored and its decoded JPEG image.
+func normalize(t *testing.T, file []byte) ([]byte, image.Image) {
 	t.Helper()
-	directory := t.TempDir()
-	name, err := photo.NewStore(directory).Save(t.Context(), newUpload(file))
-	require.NoError(t, err)
-	storedFile, err := os.ReadFile(filepath.Join(directory, name))
+	storedFile, err := photo.NewStore(t.TempDir()).Normalize(t.Context(), newUpload(file))
 	require.NoError(t, err)
 	storedImage, err := jpeg.Decode(bytes.NewReader(storedFile))
 	require.NoError(t, err)
@@ -39,12 +34,21 @@ func saveAndRead(t *testing.T, file []byte) ([]byte, image.Image) {
 
 func requireRefusal(t *testing.T, file []byte, expectedCode api.ErrorCode) {
 	t.Helper()
-	directory := t.TempDir()
-	_, err := photo.NewStore(directory).Save(t.Context(), newUpload(file))
+	_, err := photo.NewStore(t.TempDir()).Normalize(t.Context(), newUpload(file))
 	require.True(t, apperror.HasCode(err, expectedCode), "error: %v", err)
-	entries, err := os.ReadDir(directory)
-	require.NoError(t, err)
-	require.Empty(t, entries)
+}
+
+// cancellingReader cancels a context when the second half of its file is read.
+type cancellingReader struct {
+	*bytes.Reader
+	cancel context.CancelFunc
+}
+
+func (r cancellingReader) ReadAt(buffer []byte, offset int64) (int, error) {
+	if offset > r.Size()/2 {
+		r.cancel()
+	}
+	return r.Reader.ReadAt(buffer, offset)
 }
 
 func isWhite(content image.Image, point image.Point) bool {
@@ -52,7 +56,7 @@ func isWhite(content image.Image, point image.Point) bool {
 	return red > 0xF000
 }
 
-func TestSaveAppliesEachEXIFOrientation(t *testing.T) {
+func TestNormalizeAppliesEachEXIFOrientation(t *testing.T) {
 	file := phototest.EncodeJPEG(t, phototest.NewImage(64, 32))
 	landscape, portrait := image.Pt(64, 32), image.Pt(32, 64)
 
@@ -63,7 +67,7 @@ func TestSaveAppliesEachEXIFOrientation(t *testing.T) {
 		7: {portrait, image.Pt(31, 63)}, 8: {portrait, image.Pt(0, 63)},
 	} {
 		t.Run(fmt.Sprint(orientation), func(t *testing.T) {
-			_, stored := saveAndRead(t, phototest.WithJPEGOrientation(file, orientation))
+			_, stored := normalize(t, phototest.WithJPEGOrientation(file, orientation))
 
 			require.Equal(t, expected.size, stored.Bounds().Size())
 			require.True(t, isWhite(stored, expected.whiteCorner))
@@ -71,49 +75,48 @@ func TestSaveAppliesEachEXIFOrientation(t *testing.T) {
 	}
 }
 
-func TestSaveAppliesTheOrientationOfAPNG(t *testing.T) {
-	_, stored := saveAndRead(t, phototest.WithPNGOrientation(phototest.EncodePNG(t, phototest.NewImage(64, 32)), 6))
+func TestNormalizeAppliesTheOrientationOfAPNG(t *testing.T) {
+	_, stored := normalize(t, phototest.WithPNGOrientation(phototest.EncodePNG(t, phototest.NewImage(64, 32)), 6))
 
 	require.Equal(t, image.Pt(32, 64), stored.Bounds().Size())
 }
 
-func TestSaveStoresNoMetadata(t *testing.T) {
-	storedFile, _ := saveAndRead(t, phototest.WithJPEGOrientation(phototest.EncodeJPEG(t, phototest.NewImage(64, 32)), 1))
+func TestNormalizeKeepsNoMetadata(t *testing.T) {
+	storedFile, _ := normalize(t, phototest.WithJPEGOrientation(phototest.EncodeJPEG(t, phototest.NewImage(64, 32)), 1))
 
 	require.NotContains(t, string(storedFile), "Exif")
 	require.NotContains(t, string(storedFile), phototest.MetadataMarker)
 }
 
-func TestSaveAcceptsWebP(t *testing.T) {
-	onePixelFile, err := base64.StdEncoding.DecodeString("UklGRhoAAABXRUJQVlA4TA0AAAAvAAAAEAcQERGIiP4HAA==")
-	require.NoError(t, err)
+func TestNormalizeAppliesTheOrientationOfAWebP(t *testing.T) {
+	for orientation, expectedSize := range map[byte]image.Point{1: image.Pt(2, 1), 6: image.Pt(1, 2)} {
+		_, stored := normalize(t, phototest.NewWebPWithOrientation(orientation))
 
-	_, stored := saveAndRead(t, onePixelFile)
-
-	require.Equal(t, image.Pt(1, 1), stored.Bounds().Size())
+		require.Equal(t, expectedSize, stored.Bounds().Size())
+	}
 }
 
-func TestSaveMakesTransparentPixelsWhite(t *testing.T) {
-	_, stored := saveAndRead(t, phototest.NewTransparentPNG(t, 8, 8))
+func TestNormalizeMakesTransparentPixelsWhite(t *testing.T) {
+	_, stored := normalize(t, phototest.NewTransparentPNG(t, 8, 8))
 
 	require.True(t, isWhite(stored, image.Pt(4, 4)))
 }
 
-func TestSaveScalesDownALargePhoto(t *testing.T) {
-	_, stored := saveAndRead(t, phototest.EncodePNG(t, phototest.NewImage(4096, 256)))
+func TestNormalizeScalesDownALargePhoto(t *testing.T) {
+	_, stored := normalize(t, phototest.EncodePNG(t, phototest.NewImage(4096, 256)))
 
 	require.Equal(t, image.Pt(2048, 128), stored.Bounds().Size())
 }
 
-func TestSaveRefusesOver50MegapixelsFromTheHeaderAlone(t *testing.T) {
+func TestNormalizeRefusesOver50MegapixelsFromTheHeaderAlone(t *testing.T) {
 	requireRefusal(t, phototest.NewPNGHeader(10_000, 5_001), api.ErrorCodePhotoTooLarge)
 }
 
-func TestSaveRefusesAnExtremelyLongStrip(t *testing.T) {
+func TestNormalizeRefusesAnExtremelyLongStrip(t *testing.T) {
 	requireRefusal(t, phototest.NewPNGHeader(1, 50_000_000), api.ErrorCodePhotoTooLarge)
 }
 
-func TestSaveRefusesFilesThatAreNoAcceptedImage(t *testing.T) {
+func TestNormalizeRefusesFilesThatAreNoAcceptedImage(t *testing.T) {
 	var gifFile bytes.Buffer
 	require.NoError(t, gif.Encode(&gifFile, phototest.NewImage(8, 8), nil))
 
@@ -125,4 +128,14 @@ func TestSaveRefusesFilesThatAreNoAcceptedImage(t *testing.T) {
 	} {
 		t.Run(name, func(t *testing.T) { requireRefusal(t, file, api.ErrorCodePhotoInvalid) })
 	}
+}
+
+func TestNormalizeStopsDecodingWhenItsRequestEnds(t *testing.T) {
+	ctx, cancel := context.WithCancel(t.Context())
+	defer cancel()
+	file := cancellingReader{Reader: bytes.NewReader(phototest.NewProgressiveJPEG(2048, 2048, 3)), cancel: cancel}
+
+	_, err := photo.NewStore(t.TempDir()).Normalize(ctx, io.NewSectionReader(file, 0, file.Size()))
+
+	require.ErrorIs(t, err, context.Canceled)
 }

@@ -38,6 +38,7 @@ func TestEventOnOneInstanceReachesASocketOnTheOther(t *testing.T) {
 }
 
 func TestTwoInstancesSendEachReminderOnce(t *testing.T) {
+	t.Parallel()
 	const bookingCount = 100
 	d := newDeployment(t)
 	first := d.startProcess()

@@ -27,6 +27,7 @@ func TestSignInSaysTryAgainWhileSMTPIsDown(t *testing.T) {
 }
 
 func TestSignInSaysTryAgainWhileSMTPHangs(t *testing.T) {
+	t.Parallel()
 	d := newDeployment(t)
 	d.smtp.SetBehavior(smtptest.Hang)
 
@@ -34,6 +35,7 @@ func TestSignInSaysTryAgainWhileSMTPHangs(t *testing.T) {
 }
 
 func TestNotificationIsRetriedOnceSMTPIsBack(t *testing.T) {
+	t.Parallel()
 	d := newDeployment(t)
 	server, proxy := d.startProcessWithSMTPDown()
 	d.reportFaults(server, 1)
@@ -46,6 +48,7 @@ func TestNotificationIsRetriedOnceSMTPIsBack(t *testing.T) {
 }
 
 func TestNotificationIsRetriedAfterSMTPHung(t *testing.T) {
+	t.Parallel()
 	d := newDeployment(t)
 	d.smtp.SetBehavior(smtptest.Hang)
 	d.reportFaults(d.startProcess(), 1)
