@@ -1,38 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, screen } from '@testing-library/react-native';
 import { ImageManipulator } from 'expo-image-manipulator';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 
 import type { User } from '../src/api/types';
 import { fakeServer, type Routes } from './fakeServer';
 import { buildUser } from './fixtures';
-import { advanceTime, navigateTo, renderApp, user } from './renderApp';
-
-/** Long enough for a request's answer and a sheet's animation. */
-const SETTLE_TIME_MS = 400;
-
-async function waitForEffects() {
-  await advanceTime(10);
-  await advanceTime(SETTLE_TIME_MS);
-}
-
-export async function pressControl(
-  name: string | RegExp,
-  role: 'button' | 'checkbox' | 'radio' | 'switch' = 'button',
-) {
-  await user.press(screen.getByRole(role, { name }));
-  await waitForEffects();
-}
-
-export function getField(label: string) {
-  return screen.getByLabelText(label, { exact: true });
-}
-
-/** Replaces the field's text in one step, as pasting and autofill do. */
-export async function fillField(label: string, text: string) {
-  await fireEvent.changeText(getField(label), text);
-  await waitForEffects();
-}
+import { advanceTime, navigateTo, renderApp } from './renderApp';
+import { fillField, pressControl } from './steps';
 
 export async function renderTab(tab: 'Help' | 'Settings', routes: Routes = {}) {
   await renderApp(routes);
@@ -59,26 +33,12 @@ export async function signIn(account: User = buildUser()) {
   await fillField('Sign-in code', '12345678');
 }
 
-export function getRequestBodies(route: string) {
-  return fakeServer.getRequests(route).map(({ body }) => body);
-}
-
 /** Answers `GET /me` and `PATCH /me` from one account, as the server does. */
 export function createAccountRoutes(initialAccount: User = buildUser()): Routes {
   let account = initialAccount;
   return {
     'GET /me': () => account,
     'PATCH /me': ({ body }: { body: unknown }) => (account = { ...account, ...(body as object) }),
-  };
-}
-
-/** Leaves requests to `route` unanswered until the returned function is called with the reply. */
-export function deferReply(route: string) {
-  const { promise, resolve } = Promise.withResolvers<unknown>();
-  fakeServer.setRoutes({ [route]: () => promise });
-  return async (reply: unknown) => {
-    resolve(reply);
-    await waitForEffects();
   };
 }
 

@@ -16,6 +16,7 @@ import { navigationRef } from '../src/navigation/stack';
 import { useAlarmStore } from '../src/timers/alarmStore';
 import { useExplanationStore, usePermissionStore } from '../src/timers/permissionStore';
 import { useTimerStore } from '../src/timers/timerStore';
+import { fakeAppState } from './fakeAppState';
 import { fakeServer, type Routes } from './fakeServer';
 import { FakeSocket } from './fakeSocket';
 import { CURRENT_TIME } from './fixtures';
@@ -61,6 +62,7 @@ async function resetMemory() {
     key: QUERY_CACHE_KEY,
     serialize: serializeCache,
   });
+  fakeAppState.reset();
   setOnline(true);
   hideToast();
   await AsyncStorage.clear();

@@ -6,17 +6,9 @@ import { FakeSocket } from '../../../test/fakeSocket';
 import { buildRoom, buildUser } from '../../../test/fixtures';
 import { nativeNotifications } from '../../../test/nativeNotifications';
 import { advanceTime, navigateTo } from '../../../test/renderApp';
-import { setAppState } from '../../../test/renderSession';
 import { buildScheduleRoutes, toInstant } from '../../../test/scheduleFixtures';
-import {
-  FRIDAY_LABEL,
-  FRIDAY_START,
-  getButton,
-  listRequestedWeeks,
-  renderSchedule,
-  sendEvent,
-  withholdReply,
-} from '../../../test/scheduleSteps';
+import { FRIDAY_LABEL, FRIDAY_START, listRequestedWeeks, renderSchedule } from '../../../test/scheduleSteps';
+import { getButton, sendEvent, setAppState, withholdReply } from '../../../test/steps';
 import { ApiError } from '../../api/apiError';
 
 const TAKEN_SLOTS = { [FRIDAY_START]: { state: 'taken' } } as const;

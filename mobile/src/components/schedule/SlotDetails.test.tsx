@@ -1,21 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
 
-import { pressControl } from '../../../test/accountSteps';
 import { fakeServer } from '../../../test/fakeServer';
 import { buildBooking, buildInterval, buildMembership, buildRoom, buildUser } from '../../../test/fixtures';
 import { advanceTime, navigateTo } from '../../../test/renderApp';
 import { buildScheduleRoutes, buildWaitAlert, toInstant } from '../../../test/scheduleFixtures';
-import {
-  FRIDAY_LABEL,
-  FRIDAY_START,
-  getButton,
-  queryButton,
-  renderSchedule,
-  SCHEDULE_ROUTE,
-  sendEvent,
-  withholdReply,
-} from '../../../test/scheduleSteps';
+import { FRIDAY_LABEL, FRIDAY_START, renderSchedule, SCHEDULE_ROUTE } from '../../../test/scheduleSteps';
+import { getButton, pressControl, queryButton, sendEvent, withholdReply } from '../../../test/steps';
 import { ApiError } from '../../api/apiError';
 import { navigationRef } from '../../navigation/stack';
 

@@ -4,15 +4,9 @@ import { fakeServer } from '../../../test/fakeServer';
 import { buildBooking } from '../../../test/fixtures';
 import { nativeNotifications } from '../../../test/nativeNotifications';
 import { killApp, launchApp, user } from '../../../test/renderApp';
-import {
-  getButton,
-  goOffline,
-  openBookingScreen,
-  pressButton,
-  renderBooking,
-  replyWithBooking,
-} from '../../../test/renderSession';
 import { getInstant, laterBooking, moveClock } from '../../../test/sessionFixtures';
+import { openBookingScreen, renderBooking, replyWithBooking } from '../../../test/sessionSteps';
+import { getButton, goOffline, pressControl } from '../../../test/steps';
 
 const thursdayBooking = buildBooking({ id: 'booking-2', start: '2027-01-14T10:00:00Z' });
 const cancelledBooking = { ...laterBooking, status: 'cancelled' } as const;
@@ -22,13 +16,13 @@ function getAlarmDates() {
 }
 
 async function chooseLead(name: string) {
-  await pressButton(/^Alarm,/);
+  await pressControl(/^Alarm,/);
   await user.press(screen.getByRole('radio', { name }));
 }
 
 async function setAlarm() {
   await chooseLead('30 min before');
-  await pressButton('Set alarm');
+  await pressControl('Set alarm');
 }
 
 beforeEach(() =>
@@ -49,7 +43,7 @@ test('an alarm can be set offline', async () => {
 });
 
 test('a lead time that has passed is disabled', async () => {
-  await pressButton('Alarm, Off');
+  await pressControl('Alarm, Off');
 
   expect(screen.getByRole('radio', { name: '2 h before' })).toBeDisabled();
 });
@@ -57,7 +51,7 @@ test('a lead time that has passed is disabled', async () => {
 test('an alarm saved as the default covers the other bookings', async () => {
   await chooseLead('30 min before');
   await user.press(screen.getByRole('switch', { name: 'Use for all my bookings' }));
-  await pressButton('Set alarm');
+  await pressControl('Set alarm');
 
   expect(getAlarmDates()).toEqual([getInstant('10:30'), Date.parse('2027-01-14T09:30:00Z')]);
 });
@@ -65,7 +59,7 @@ test('an alarm saved as the default covers the other bookings', async () => {
 test('an alarm can be switched off', async () => {
   await setAlarm();
   await chooseLead('Off');
-  await pressButton('Done');
+  await pressControl('Done');
 
   expect(getAlarmDates()).toEqual([]);
 });
@@ -73,8 +67,8 @@ test('an alarm can be switched off', async () => {
 test('cancelling the booking removes its alarm', async () => {
   fakeServer.setRoutes({ 'DELETE /bookings/booking-1': replyWithBooking(cancelledBooking) });
   await setAlarm();
-  await pressButton('Cancel booking');
-  await pressButton('Cancel booking');
+  await pressControl('Cancel booking');
+  await pressControl('Cancel booking');
 
   expect(getAlarmDates()).toEqual([]);
 });

@@ -3,18 +3,9 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { fakeServer } from '../../../test/fakeServer';
 import { nativeNotifications } from '../../../test/nativeNotifications';
 import { user } from '../../../test/renderApp';
-import {
-  getButton,
-  getTimerRequests,
-  goOffline,
-  pressButton,
-  queryButton,
-  renderBooking,
-  replyWithBooking,
-  skipMinutes,
-  startWasher,
-} from '../../../test/renderSession';
 import { runningBooking } from '../../../test/sessionFixtures';
+import { getTimerRequests, renderBooking, replyWithBooking, startWasher } from '../../../test/sessionSteps';
+import { getButton, goOffline, pressControl, queryButton, skipMinutes } from '../../../test/steps';
 import { ApiError } from '../../api/apiError';
 
 const CHECK_OUT_ROUTE = 'POST /bookings/booking-1/checkout';
@@ -26,13 +17,13 @@ const completedBooking = {
 } as const;
 
 async function openAndRate() {
-  await pressButton('Check out');
+  await pressControl('Check out');
   await user.press(screen.getByRole('radio', { name: '4 stars' }));
 }
 
 async function checkOut() {
   await openAndRate();
-  await pressButton('Check out');
+  await pressControl('Check out');
 }
 
 beforeEach(() => renderBooking(runningBooking, { [CHECK_OUT_ROUTE]: replyWithBooking(completedBooking) }));
@@ -41,7 +32,7 @@ test('check-out sends the feedback', async () => {
   await openAndRate();
   await user.press(screen.getByRole('checkbox', { name: 'Room left clean' }));
   await fireEvent.changeText(screen.getByLabelText(COMMENT_LABEL), ' Lint filter was full ');
-  await pressButton('Check out');
+  await pressControl('Check out');
 
   expect(fakeServer.getRequests(CHECK_OUT_ROUTE).map((request) => request.body)).toEqual([
     { rating: 4, roomClean: true, machinesEmptied: false, comment: 'Lint filter was full' },
@@ -61,8 +52,8 @@ test("check-out removes the slot's notifications", async () => {
 });
 
 test('a missing rating is asked for', async () => {
-  await pressButton('Check out');
-  await pressButton('Check out');
+  await pressControl('Check out');
+  await pressControl('Check out');
 
   expect(screen.getByText('Choose from 1 to 5 stars.')).toBeOnTheScreen();
 });
@@ -70,7 +61,7 @@ test('a missing rating is asked for', async () => {
 test('a comment of 501 characters is not sent', async () => {
   await openAndRate();
   await fireEvent.changeText(screen.getByLabelText(COMMENT_LABEL), 'a'.repeat(501));
-  await pressButton('Check out');
+  await pressControl('Check out');
 
   expect(fakeServer.getRequests(CHECK_OUT_ROUTE)).toEqual([]);
 });
@@ -79,7 +70,7 @@ test('a failed check-out keeps the comment', async () => {
   fakeServer.setRoutes({ [CHECK_OUT_ROUTE]: new ApiError('internal_error', 'failed') });
   await openAndRate();
   await fireEvent.changeText(screen.getByLabelText(COMMENT_LABEL), 'Lint filter was full');
-  await pressButton('Check out');
+  await pressControl('Check out');
 
   expect(screen.getByLabelText(COMMENT_LABEL)).toHaveDisplayValue('Lint filter was full');
 });
@@ -96,14 +87,14 @@ describe('with a timer', () => {
 
   test('the user can stop it', async () => {
     await checkOut();
-    await pressButton('Stop and check out');
+    await pressControl('Stop and check out');
 
     expect(getTimerRequests()).toEqual([]);
   });
 
   test('the user can keep it running', async () => {
     await checkOut();
-    await pressButton('Keep running and check out');
+    await pressControl('Keep running and check out');
 
     expect(getTimerRequests()).toHaveLength(1);
   });
@@ -111,7 +102,7 @@ describe('with a timer', () => {
   test('a failed check-out does not stop it', async () => {
     fakeServer.setRoutes({ [CHECK_OUT_ROUTE]: new ApiError('internal_error', 'failed') });
     await checkOut();
-    await pressButton('Stop and check out');
+    await pressControl('Stop and check out');
 
     expect(getTimerRequests()).toHaveLength(1);
   });

@@ -6,17 +6,9 @@ import { fakeServer } from '../../../test/fakeServer';
 import { buildBooking } from '../../../test/fixtures';
 import { nativeNotifications } from '../../../test/nativeNotifications';
 import { advanceTime, killApp, launchApp, QUERY_CACHE_KEY } from '../../../test/renderApp';
-import {
-  getButton,
-  getTimerRequests,
-  openBookingScreen,
-  pressButton,
-  renderBooking,
-  setAppState,
-  skipMinutes,
-  startWasher,
-} from '../../../test/renderSession';
 import { moveClock, runningBooking } from '../../../test/sessionFixtures';
+import { getTimerRequests, openBookingScreen, renderBooking, startWasher } from '../../../test/sessionSteps';
+import { getButton, pressControl, setAppState, skipMinutes } from '../../../test/steps';
 import { ApiError } from '../../api/apiError';
 import { selectLanguage } from '../../context/languageStore';
 import { navigationRef } from '../../navigation/stack';
@@ -80,7 +72,7 @@ test('a double tap on start and five relaunches leave one request', async () => 
 describe('the OS lost its alarms and still lists them', () => {
   beforeEach(async () => {
     await startWasher();
-    await pressButton('Start Dryer, 50 min');
+    await pressControl('Start Dryer, 50 min');
     await killApp();
     nativeNotifications.dropAlarms();
     moveClock(47);

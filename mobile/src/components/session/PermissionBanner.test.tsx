@@ -3,17 +3,9 @@ import { Linking, Platform } from 'react-native';
 
 import { nativeNotifications } from '../../../test/nativeNotifications';
 import { advanceTime, killApp, launchApp, user } from '../../../test/renderApp';
-import {
-  getButton,
-  openBookingScreen,
-  pressButton,
-  queryButton,
-  renderBooking,
-  setAppState,
-  skipMinutes,
-  startWasher,
-} from '../../../test/renderSession';
 import { runningBooking } from '../../../test/sessionFixtures';
+import { openBookingScreen, renderBooking, startWasher } from '../../../test/sessionSteps';
+import { getButton, pressControl, queryButton, setAppState, skipMinutes } from '../../../test/steps';
 
 const EXPLANATION = /^Oblo needs notifications/;
 const OFF_BANNER = /^Notifications are off/;
@@ -35,24 +27,24 @@ describe('on a fresh install', () => {
   });
 
   test('continuing shows the system prompt', async () => {
-    await pressButton('Continue');
+    await pressControl('Continue');
 
     expect(state.promptCount).toBe(1);
   });
 
   test('"Not now" leaves a banner that shows the prompt', async () => {
-    await pressButton('Not now');
-    await pressButton(OFF_BANNER);
+    await pressControl('Not now');
+    await pressControl(OFF_BANNER);
 
     expect(state.promptCount).toBe(1);
   });
 
   test('the explanation does not return after a relaunch', async () => {
-    await pressButton('Not now');
+    await pressControl('Not now');
     await killApp();
     await launchApp();
     await openBookingScreen(runningBooking);
-    await pressButton('Start Dryer, 50 min');
+    await pressControl('Start Dryer, 50 min');
 
     expect(screen.queryByText(EXPLANATION)).toBeNull();
   });
@@ -61,7 +53,7 @@ describe('on a fresh install', () => {
     beforeEach(async () => {
       let answerPrompt = (_answer: 'granted') => {};
       state.promptAnswer = new Promise((resolve) => (answerPrompt = resolve));
-      await pressButton('Continue');
+      await pressControl('Continue');
       await skipMinutes(45);
       answerPrompt('granted');
       await advanceTime(100);
@@ -85,7 +77,7 @@ describe('with notifications denied', () => {
 
   test('the banner opens the system settings', async () => {
     const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
-    await pressButton(OFF_BANNER);
+    await pressControl(OFF_BANNER);
 
     expect(openSettings).toHaveBeenCalled();
   });
@@ -100,7 +92,7 @@ describe('with notifications denied', () => {
 
   test('a finish shows on any screen of the open app', async () => {
     await startWasher();
-    await pressButton('Back');
+    await pressControl('Back');
     await user.press(screen.getByRole('tab', { name: 'Help' }));
     await skipMinutes(45);
 
@@ -129,7 +121,7 @@ if (isAndroid) {
     });
 
     test('granting them reschedules every future notification as exact', async () => {
-      await pressButton(INEXACT_BANNER);
+      await pressControl(INEXACT_BANNER);
 
       expect([...state.alarms.values()]).toEqual(Array(3).fill({ isExact: true }));
     });

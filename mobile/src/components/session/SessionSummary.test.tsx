@@ -3,16 +3,6 @@ import { act, screen } from '@testing-library/react-native';
 import { fakeServer } from '../../../test/fakeServer';
 import { killApp, launchApp, renderApp } from '../../../test/renderApp';
 import {
-  createBookingRoutes,
-  getButton,
-  getTimerRequests,
-  pressButton,
-  queryButton,
-  replyWithBooking,
-  skipMinutes,
-  startWasher,
-} from '../../../test/renderSession';
-import {
   buildBookingAt,
   buildTimer,
   dryer,
@@ -21,6 +11,13 @@ import {
   openBooking,
   runningBooking,
 } from '../../../test/sessionFixtures';
+import {
+  createBookingRoutes,
+  getTimerRequests,
+  replyWithBooking,
+  startWasher,
+} from '../../../test/sessionSteps';
+import { getButton, pressControl, queryButton, skipMinutes } from '../../../test/steps';
 import { ApiError } from '../../api/apiError';
 import type { Timer } from '../../timers/timer';
 import { useTimerStore } from '../../timers/timerStore';
@@ -36,7 +33,7 @@ test('from opening the app inside the window, two taps start the washer', async 
     ...createBookingRoutes(openBooking),
     [CHECK_IN_ROUTE]: replyWithBooking({ ...openBooking, status: 'checked_in' }),
   });
-  await pressButton('Check in');
+  await pressControl('Check in');
   await startWasher();
 
   expect(getTimerRequests()).toHaveLength(1);
@@ -48,7 +45,7 @@ test('from a cold start with no signal inside the window, two taps start the was
   fakeServer.isReachable = false;
   moveClock(5);
   await launchApp();
-  await pressButton('Laundry A, Check in by 10:21');
+  await pressControl('Laundry A, Check in by 10:21');
   await startWasher();
 
   expect(getTimerRequests()).toHaveLength(1);
@@ -59,7 +56,7 @@ test('a refused check-in says why', async () => {
     ...createBookingRoutes(openBooking),
     [CHECK_IN_ROUTE]: new ApiError('check_in_not_open', 'not open'),
   });
-  await pressButton('Check in');
+  await pressControl('Check in');
 
   expect(screen.getByText('Check-in is not open yet.')).toBeOnTheScreen();
 });
@@ -98,7 +95,7 @@ test('a finished timer can be dismissed on Schedule', async () => {
   await renderApp();
   await setTimers(buildTimer());
   await skipMinutes(45);
-  await pressButton('Dismiss the timer of Washer 1');
+  await pressControl('Dismiss the timer of Washer 1');
 
   expect(queryButton(/^Washer 1 is done/)).toBeNull();
 });

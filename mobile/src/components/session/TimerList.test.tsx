@@ -5,24 +5,20 @@ import { fakeServer } from '../../../test/fakeServer';
 import { buildRoom } from '../../../test/fixtures';
 import { advanceTime, killApp, launchApp, QUERY_CACHE_KEY, user } from '../../../test/renderApp';
 import {
-  createBookingRoutes,
-  getButton,
-  getTimerRequests,
-  goOffline,
-  openBookingScreen,
-  pressButton,
-  queryButton,
-  renderBooking,
-  skipMinutes,
-  startWasher,
-} from '../../../test/renderSession';
-import {
   buildBookingAt,
   moveClock,
   openBooking,
   runningBooking,
   washer,
 } from '../../../test/sessionFixtures';
+import {
+  createBookingRoutes,
+  getTimerRequests,
+  openBookingScreen,
+  renderBooking,
+  startWasher,
+} from '../../../test/sessionSteps';
+import { getButton, goOffline, pressControl, queryButton, skipMinutes } from '../../../test/steps';
 import { ApiError } from '../../api/apiError';
 import * as theme from '../../theme/themes';
 
@@ -42,22 +38,22 @@ describe('an idle appliance', () => {
   });
 
   test('starts with a typed duration', async () => {
-    await pressButton('Washer 1, Ready');
+    await pressControl('Washer 1, Ready');
     await typeDuration('37');
-    await pressButton('Start timer');
+    await pressControl('Start timer');
 
     expect(getButton('Washer 1, Done at 10:18')).toBeOnTheScreen();
   });
 
   test('steps its duration by five minutes', async () => {
-    await pressButton('Washer 1, Ready');
-    await pressButton('Increase: Duration in minutes');
+    await pressControl('Washer 1, Ready');
+    await pressControl('Increase: Duration in minutes');
 
     expect(screen.getByLabelText('Duration in minutes')).toHaveDisplayValue('50');
   });
 
   test.each(['4', '241', ''])('cannot start with the duration %j', async (text) => {
-    await pressButton('Washer 1, Ready');
+    await pressControl('Washer 1, Ready');
     await typeDuration(text);
 
     expect(screen.getByText('Enter 5 to 240 minutes.')).toBeOnTheScreen();
@@ -65,18 +61,18 @@ describe('an idle appliance', () => {
   });
 
   test('says by how much a duration would outlast the slot', async () => {
-    await pressButton('Dryer, Ready');
+    await pressControl('Dryer, Ready');
     await user.press(screen.getByRole('radio', { name: '90 min' }));
 
     expect(screen.getByText('Done at 11:11, 11 min after your slot ends')).toBeOnTheScreen();
   });
 
   test('takes the duration last used as its preset', async () => {
-    await pressButton('Washer 1, Ready');
+    await pressControl('Washer 1, Ready');
     await typeDuration('37');
-    await pressButton('Start timer');
-    await pressButton(/^Washer 1, Done/);
-    await pressButton('Stop timer');
+    await pressControl('Start timer');
+    await pressControl(/^Washer 1, Done/);
+    await pressControl('Stop timer');
 
     expect(getButton('Start Washer 1, 37 min')).toBeOnTheScreen();
   });
@@ -106,31 +102,31 @@ describe('a running timer', () => {
   });
 
   test('can be extended', async () => {
-    await pressButton(RUNNING_WASHER);
-    await pressButton('+10 min');
+    await pressControl(RUNNING_WASHER);
+    await pressControl('+10 min');
 
     expect(screen.getByText('Done at 10:36')).toBeOnTheScreen();
   });
 
   test('can be restarted from now', async () => {
     await skipMinutes(20);
-    await pressButton(RUNNING_WASHER);
-    await pressButton('Restart');
-    await pressButton('Start timer');
+    await pressControl(RUNNING_WASHER);
+    await pressControl('Restart');
+    await pressControl('Start timer');
 
     expect(getButton('Washer 1, Done at 10:46')).toBeOnTheScreen();
   });
 
   test('loses its notification when it is stopped', async () => {
-    await pressButton(RUNNING_WASHER);
-    await pressButton('Stop timer');
+    await pressControl(RUNNING_WASHER);
+    await pressControl('Stop timer');
 
     expect(getTimerRequests()).toEqual([]);
   });
 
   test('says by how much it outlasts the slot', async () => {
     await skipMinutes(40);
-    await pressButton('Start Dryer, 50 min');
+    await pressControl('Start Dryer, 50 min');
 
     expect(getButton('Dryer, 11 min past your slot')).toBeOnTheScreen();
   });
@@ -167,7 +163,7 @@ describe('a finished timer', () => {
   });
 
   test('runs for 10 minutes from now after "+10 min"', async () => {
-    await pressButton('+10 min for Washer 1');
+    await pressControl('+10 min for Washer 1');
 
     expect(getButton('Washer 1, Done at 10:51')).toBeOnTheScreen();
   });
@@ -179,8 +175,8 @@ describe('a finished timer', () => {
   });
 
   test('can be dismissed', async () => {
-    await pressButton('Washer 1 is done, Since 10:26');
-    await pressButton('Laundry taken out');
+    await pressControl('Washer 1 is done, Since 10:26');
+    await pressControl('Laundry taken out');
 
     expect(queryButton(/^Washer 1 is done/)).toBeNull();
   });
@@ -208,7 +204,7 @@ test("a timer that runs into the user's own next slot does not warn", async () =
   const items = [runningBooking, buildBookingAt('11:00', { id: 'booking-2' })];
   await renderBooking(runningBooking, { 'GET /bookings': { items } });
   await skipMinutes(40);
-  await pressButton('Start Dryer, 50 min');
+  await pressControl('Start Dryer, 50 min');
 
   expect(getButton('Dryer, Done at 11:11')).toBeOnTheScreen();
 });

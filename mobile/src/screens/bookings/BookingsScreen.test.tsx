@@ -1,18 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { pressControl } from '../../../test/accountSteps';
 import { fakeServer, type FakeRequest, type Routes } from '../../../test/fakeServer';
 import { buildBooking, buildMembership, buildUser } from '../../../test/fixtures';
 import { advanceTime, navigateTo } from '../../../test/renderApp';
 import { buildFixedRequest, buildWaitAlert, toInstant } from '../../../test/scheduleFixtures';
-import {
-  FRIDAY_LABEL,
-  FRIDAY_START,
-  getButton,
-  queryButton,
-  renderSchedule,
-  withholdReply,
-} from '../../../test/scheduleSteps';
+import { FRIDAY_LABEL, FRIDAY_START, renderSchedule } from '../../../test/scheduleSteps';
+import { getButton, pressControl, queryButton, withholdReply } from '../../../test/steps';
 import { ApiError } from '../../api/apiError';
 import type { Booking } from '../../api/types';
 import { navigationRef } from '../../navigation/stack';

@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressControl } from '../../../test/accountSteps';
 import { fakeServer, type Routes } from '../../../test/fakeServer';
 import { buildMembership, buildRoom, buildUser } from '../../../test/fixtures';
 import { navigateTo, user } from '../../../test/renderApp';
 import { buildFixedRequest } from '../../../test/scheduleFixtures';
-import { getButton, renderSchedule, withholdReply } from '../../../test/scheduleSteps';
+import { renderSchedule } from '../../../test/scheduleSteps';
+import { getButton, pressControl, withholdReply } from '../../../test/steps';
 import { ApiError } from '../../api/apiError';
 
 const CREATE_ROUTE = 'POST /fixed-requests';

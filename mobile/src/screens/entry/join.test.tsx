@@ -1,9 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import { fillField, getField, getRequestBodies, pressControl, renderTab } from '../../../test/accountSteps';
+import { renderTab } from '../../../test/accountSteps';
 import { fakeServer, type Routes } from '../../../test/fakeServer';
 import { buildMembership, buildUser } from '../../../test/fixtures';
 import { navigateTo, renderApp } from '../../../test/renderApp';
+import { fillField, getField, getRequestBodies, pressControl } from '../../../test/steps';
 import { ApiError } from '../../api/apiError';
 import type { Membership } from '../../api/types';
 import { useAccountStore } from '../../context/accountStore';

@@ -1,19 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
-import {
-  createSignInRoutes,
-  fillField,
-  getField,
-  getRequestBodies,
-  pressControl,
-  readStorage,
-  requestCode,
-  signIn,
-} from '../../../test/accountSteps';
+import { createSignInRoutes, readStorage, requestCode, signIn } from '../../../test/accountSteps';
 import { fakeServer, type Routes } from '../../../test/fakeServer';
 import { buildUser } from '../../../test/fixtures';
 import { keychain } from '../../../test/nativeModules';
 import { renderApp } from '../../../test/renderApp';
+import { fillField, getField, getRequestBodies, pressControl } from '../../../test/steps';
 import { ApiError } from '../../api/apiError';
 import { translate } from '../../locales';
 

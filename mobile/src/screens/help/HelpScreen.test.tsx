@@ -1,16 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import {
-  deferReply,
-  fillField,
-  getField,
-  getRequestBodies,
-  pressControl,
-  renderTab,
-} from '../../../test/accountSteps';
+import { renderTab } from '../../../test/accountSteps';
 import { fakeServer, type Routes } from '../../../test/fakeServer';
 import { buildMembership, buildRoom, buildUser } from '../../../test/fixtures';
 import { killApp, launchApp, navigateTo, renderApp } from '../../../test/renderApp';
+import { deferReply, fillField, getField, getRequestBodies, pressControl } from '../../../test/steps';
 import { ApiError } from '../../api/apiError';
 
 const SUPPORT = 'POST /support';

@@ -1,11 +1,11 @@
 import { screen, within } from '@testing-library/react-native';
 
-import { fillField, getRequestBodies, pressControl } from '../../../test/accountSteps';
 import { fakeServer, type Routes } from '../../../test/fakeServer';
 import { buildInterval, buildUser } from '../../../test/fixtures';
 import { buildConflict } from '../../../test/manageFixtures';
+import { MANAGER_MEMBERSHIP, renderManageScreen } from '../../../test/manageSteps';
 import { user } from '../../../test/renderApp';
-import { MANAGER_MEMBERSHIP, renderManageScreen } from '../../../test/renderManage';
+import { fillField, getRequestBodies, pressControl } from '../../../test/steps';
 import { ApiError } from '../../api/apiError';
 import type { Schema } from '../../api/types';
 

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { fillField, getRequestBodies, pressControl } from '../../../test/accountSteps';
 import { buildInterval } from '../../../test/fixtures';
-import { renderManageScreen } from '../../../test/renderManage';
+import { renderManageScreen } from '../../../test/manageSteps';
+import { fillField, getRequestBodies, pressControl } from '../../../test/steps';
 import type { Schema } from '../../api/types';
 
 const CANCEL_ROUTE = 'POST /bookings/booking-2/cancel';

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { fillField, getRequestBodies, pressControl } from '../../../test/accountSteps';
 import { buildBuilding, buildEmptyBuilding } from '../../../test/manageFixtures';
-import { renderManageScreen } from '../../../test/renderManage';
+import { renderManageScreen } from '../../../test/manageSteps';
+import { fillField, getRequestBodies, pressControl } from '../../../test/steps';
 
 test.each([
   [{}, 'Set up the laundry room'],

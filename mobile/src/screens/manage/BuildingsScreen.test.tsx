@@ -1,10 +1,10 @@
 import { screen, within } from '@testing-library/react-native';
 
-import { fillField, getRequestBodies, pressControl } from '../../../test/accountSteps';
 import { fakeServer } from '../../../test/fakeServer';
 import { buildUser } from '../../../test/fixtures';
 import { buildBuilding, buildEmptyBuilding, buildFeedback } from '../../../test/manageFixtures';
-import { MANAGER_MEMBERSHIP, renderManageTab } from '../../../test/renderManage';
+import { MANAGER_MEMBERSHIP, renderManageTab } from '../../../test/manageSteps';
+import { fillField, getRequestBodies, pressControl } from '../../../test/steps';
 import { ApiError } from '../../api/apiError';
 
 const BUILDINGS = [

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { getRequestBodies, pressControl } from '../../../test/accountSteps';
 import { fakeServer } from '../../../test/fakeServer';
 import { buildFaultReport } from '../../../test/faultFixtures';
-import { renderManageScreen } from '../../../test/renderManage';
+import { renderManageScreen } from '../../../test/manageSteps';
+import { getRequestBodies, pressControl } from '../../../test/steps';
 import type { Schema } from '../../api/types';
 
 function buildWasherReport(overrides: Partial<Schema['FaultReport']> = {}) {

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildFeedback } from '../../../test/manageFixtures';
-import { renderManageScreen } from '../../../test/renderManage';
+import { renderManageScreen } from '../../../test/manageSteps';
 import type { Schema } from '../../api/types';
 
 function renderFeedback(overrides: Partial<Schema['Feedback']> = {}) {

@@ -2,10 +2,10 @@ import { screen } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { Share } from 'react-native';
 
-import { fillField, getRequestBodies, pressControl } from '../../../test/accountSteps';
 import { fakeServer } from '../../../test/fakeServer';
 import { buildInvitation } from '../../../test/manageFixtures';
-import { renderManageScreen } from '../../../test/renderManage';
+import { renderManageScreen } from '../../../test/manageSteps';
+import { fillField, getRequestBodies, pressControl } from '../../../test/steps';
 
 const CREATE_ROUTE = 'POST /buildings/building-1/invitations';
 
@@ -68,7 +68,9 @@ test('copying puts the code on the clipboard', async () => {
 });
 
 test('the shared message is in the chosen language, with code, expiry and download link', async () => {
-  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction', activityType: null });
+  const share = jest
+    .spyOn(Share, 'share')
+    .mockResolvedValue({ action: 'sharedAction', activityType: undefined });
   await renderInvitations(buildInvitation({ appDownloadUrl: 'https://example.ch/oblo' }));
   await pressControl(/^ABCD-2345/);
   await pressControl('Deutsch', 'radio');

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { fillField, getRequestBodies, pressControl } from '../../../test/accountSteps';
 import { fakeServer } from '../../../test/fakeServer';
-import { renderManageScreen } from '../../../test/renderManage';
+import { renderManageScreen } from '../../../test/manageSteps';
+import { fillField, getRequestBodies, pressControl } from '../../../test/steps';
 import type { Schema } from '../../api/types';
 
 const SELF: Schema['Member'] = {

@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import { getRequestBodies, pressControl } from '../../../test/accountSteps';
 import { fakeServer } from '../../../test/fakeServer';
 import { buildConflict } from '../../../test/manageFixtures';
-import { renderManageScreen } from '../../../test/renderManage';
+import { renderManageScreen } from '../../../test/manageSteps';
 import { buildFixedRequest } from '../../../test/scheduleFixtures';
+import { getRequestBodies, pressControl } from '../../../test/steps';
 import { ApiError } from '../../api/apiError';
 import type { Schema } from '../../api/types';
 

@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import { fillField, getRequestBodies, pressControl } from '../../../test/accountSteps';
 import { fakeServer, type Routes } from '../../../test/fakeServer';
 import { buildAppliance } from '../../../test/fixtures';
 import { buildConflict } from '../../../test/manageFixtures';
-import { renderManageScreen } from '../../../test/renderManage';
+import { renderManageScreen } from '../../../test/manageSteps';
+import { fillField, getRequestBodies, pressControl } from '../../../test/steps';
 import { ApiError } from '../../api/apiError';
 
 const BOOKED_ROOM: Routes = {

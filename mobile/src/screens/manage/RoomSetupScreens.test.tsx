@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import { fillField, getRequestBodies, pressControl } from '../../../test/accountSteps';
-import type { Routes } from '../../../test/fakeServer';
 import { buildRoom } from '../../../test/fixtures';
+import { renderManageScreen } from '../../../test/manageSteps';
 import { user } from '../../../test/renderApp';
-import { renderManageScreen } from '../../../test/renderManage';
+import { fillField, getRequestBodies, pressControl } from '../../../test/steps';
+import type { Routes } from '../../../test/fakeServer';
 import { ApiError } from '../../api/apiError';
 
 const PREVIEW_ROUTE = 'POST /buildings/building-1/room-preview';

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressControl } from '../../../test/accountSteps';
 import { fakeServer } from '../../../test/fakeServer';
+import { renderManageScreen, renderManageTab } from '../../../test/manageSteps';
 import { navigateTo } from '../../../test/renderApp';
-import { renderManageScreen, renderManageTab } from '../../../test/renderManage';
+import { pressControl } from '../../../test/steps';
 import { ApiError } from '../../api/apiError';
 
 describe.each([

@@ -1,17 +1,12 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 
-import {
-  fillField,
-  getField,
-  getRequestBodies,
-  mockPickedPhoto,
-  pressControl,
-} from '../../../test/accountSteps';
+import { mockPickedPhoto } from '../../../test/accountSteps';
 import { fakeServer, type FakeRequest, type Routes } from '../../../test/fakeServer';
 import { buildFaultReport } from '../../../test/faultFixtures';
 import { buildRoom } from '../../../test/fixtures';
 import { advanceTime, navigateTo, renderApp } from '../../../test/renderApp';
+import { fillField, getField, getRequestBodies, pressControl } from '../../../test/steps';
 import { ApiError } from '../../api/apiError';
 import { checkConnection } from '../../api/health';
 import { httpClient } from '../../api/httpClient';

@@ -1,6 +1,5 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressControl } from '../../../test/accountSteps';
 import { fakeServer } from '../../../test/fakeServer';
 import { buildBooking, buildMembership, buildRoom, buildUser } from '../../../test/fixtures';
 import { advanceTime, killApp, launchApp, navigateTo } from '../../../test/renderApp';
@@ -8,14 +7,12 @@ import { buildScheduleRoutes, toInstant } from '../../../test/scheduleFixtures';
 import {
   FRIDAY_LABEL,
   FRIDAY_START,
-  getButton,
   listRequestedWeeks,
-  queryButton,
   renderSchedule,
   SCHEDULE_ROUTE,
   setWindow,
-  withholdReply,
 } from '../../../test/scheduleSteps';
+import { getButton, pressControl, queryButton, withholdReply } from '../../../test/steps';
 import { ApiError } from '../../api/apiError';
 import { navigationRef } from '../../navigation/stack';
 

@@ -4,17 +4,9 @@ import * as Haptics from 'expo-haptics';
 import { fakeServer } from '../../../test/fakeServer';
 import { buildRoom } from '../../../test/fixtures';
 import { advanceTime, renderApp, user } from '../../../test/renderApp';
-import {
-  getButton,
-  goOffline,
-  openBookingScreen,
-  pressButton,
-  queryButton,
-  renderBooking,
-  replyWithBooking,
-  skipMinutes,
-} from '../../../test/renderSession';
 import { buildBookingAt, laterBooking, openBooking, runningBooking } from '../../../test/sessionFixtures';
+import { openBookingScreen, renderBooking, replyWithBooking } from '../../../test/sessionSteps';
+import { getButton, goOffline, pressControl, queryButton, skipMinutes } from '../../../test/steps';
 import { ApiError } from '../../api/apiError';
 import { navigationRef } from '../../navigation/stack';
 
@@ -52,8 +44,8 @@ describe('before the check-in window', () => {
     await renderBooking(laterBooking, {
       'DELETE /bookings/booking-1': replyWithBooking({ ...laterBooking, status: 'cancelled' }),
     });
-    await pressButton('Cancel booking');
-    await pressButton('Cancel booking');
+    await pressControl('Cancel booking');
+    await pressControl('Cancel booking');
 
     expect(screen.getByText('Cancelled')).toBeOnTheScreen();
   });
@@ -70,14 +62,14 @@ describe('inside the check-in window', () => {
 
   test('acceptance check 7: checking in 10 minutes before the start enables the timer controls', async () => {
     await renderBooking(openBooking, routes);
-    await pressButton('Check in');
+    await pressControl('Check in');
 
     expect(getButton(START_WASHER)).toBeEnabled();
   });
 
   test("check-in starts the countdown to the slot's end", async () => {
     await renderBooking(openBooking, routes);
-    await pressButton('Check in');
+    await pressControl('Check in');
 
     expect(screen.getByRole('timer', { name: '2 h 10 left in your slot' })).toBeOnTheScreen();
   });
@@ -85,7 +77,7 @@ describe('inside the check-in window', () => {
   test('a haptic confirms the check-in', async () => {
     await renderBooking(openBooking, routes);
     jest.mocked(Haptics.notificationAsync).mockClear();
-    await pressButton('Check in');
+    await pressControl('Check in');
 
     expect(Haptics.notificationAsync).toHaveBeenCalledTimes(1);
   });
@@ -100,7 +92,7 @@ describe('inside the check-in window', () => {
 
   test('a refused check-in says why', async () => {
     await renderBooking(openBooking, { [CHECK_IN_ROUTE]: new ApiError('check_in_not_open', 'not open') });
-    await pressButton('Check in');
+    await pressControl('Check in');
 
     expect(screen.getByText('Check-in is not open yet.')).toBeOnTheScreen();
   });
@@ -165,7 +157,7 @@ describe('while checked in', () => {
 
   test("the header opens a report for the booking's room", async () => {
     await renderBooking(runningBooking);
-    await pressButton('Report a problem');
+    await pressControl('Report a problem');
 
     expect(navigationRef.getCurrentRoute()).toMatchObject({
       name: 'ReportProblem',
@@ -185,14 +177,14 @@ describe('a no-show', () => {
 
   test('is reclaimed as checked in with one tap', async () => {
     await renderBooking(noShow, { 'POST /bookings/booking-1/reclaim': replyWithBooking(runningBooking) });
-    await pressButton('Take back and check in');
+    await pressControl('Take back and check in');
 
     expect(getButton('Check out')).toBeEnabled();
   });
 
   test('that somebody else has taken leads back to Schedule', async () => {
     await renderBooking({ ...noShow, reclaimable: false });
-    await pressButton('Back to the schedule');
+    await pressControl('Back to the schedule');
 
     expect(navigationRef.getCurrentRoute()?.name).toBe('Schedule');
   });
@@ -221,7 +213,7 @@ test('a booking that failed to load appears after a retry', async () => {
   await renderApp({ 'GET /bookings/booking-1': new ApiError('internal_error', 'failed') });
   await openBookingScreen(laterBooking);
   fakeServer.setRoutes({ 'GET /bookings/booking-1': laterBooking });
-  await pressButton('Try again');
+  await pressControl('Try again');
 
   expect(screen.getByText('Today, 11:00–13:00')).toBeOnTheScreen();
 });

@@ -1,17 +1,12 @@
 import { act, screen } from '@testing-library/react-native';
 import { AppState, Linking, type AppStateStatus } from 'react-native';
 
-import {
-  createAccountRoutes,
-  fillField,
-  getRequestBodies,
-  pressControl,
-  renderTab,
-} from '../../../test/accountSteps';
+import { createAccountRoutes, renderTab } from '../../../test/accountSteps';
 import { fakeServer, type Routes } from '../../../test/fakeServer';
 import { buildMembership, buildUser } from '../../../test/fixtures';
 import { nativeNotifications } from '../../../test/nativeNotifications';
 import { advanceTime } from '../../../test/renderApp';
+import { fillField, getRequestBodies, pressControl } from '../../../test/steps';
 import { ApiError } from '../../api/apiError';
 import { checkConnection } from '../../api/health';
 import { setDefaultAlarm } from '../../timers/alarmStore';
