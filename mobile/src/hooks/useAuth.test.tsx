@@ -1,11 +1,12 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { deferReply, pressControl, readStorage, renderTab, signIn } from '../../test/accountSteps';
+import { readStorage, renderTab, signIn } from '../../test/accountSteps';
 import { fakeServer } from '../../test/fakeServer';
 import { buildAppliance, buildBooking, buildUser } from '../../test/fixtures';
 import { keychain } from '../../test/nativeModules';
 import { nativeNotifications } from '../../test/nativeNotifications';
 import { advanceTime } from '../../test/renderApp';
+import { deferReply, pressControl } from '../../test/steps';
 import { getMe } from '../api/account';
 import { ApiError } from '../api/apiError';
 import { setAlarm } from '../timers/alarmStore';

@@ -1,15 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
 
-import {
-  createAccountRoutes,
-  deferReply,
-  getRequestBodies,
-  pressControl,
-  renderTab,
-} from '../../test/accountSteps';
+import { createAccountRoutes, renderTab } from '../../test/accountSteps';
 import { fakeServer } from '../../test/fakeServer';
 import { buildUser } from '../../test/fixtures';
 import { advanceTime, killApp, launchApp } from '../../test/renderApp';
+import { deferReply, getRequestBodies, pressControl } from '../../test/steps';
 import { ApiError } from '../api/apiError';
 import { getLanguage, selectLanguage } from '../context/languageStore';
 
