@@ -54,7 +54,7 @@ func toAPIReportList(request page.Request[time.Time], reports []db.FaultReportDe
 }
 
 func toNotificationFault(report db.FaultReportDetail) notification.Fault {
-	fault := notification.Fault{RoomID: report.RoomID, Category: api.FaultCategory(report.Category)}
+	fault := notification.Fault{ReportID: report.ID, RoomID: report.RoomID, Category: api.FaultCategory(report.Category)}
 	if report.ApplianceName != nil {
 		fault.ApplianceName = *report.ApplianceName
 	}

@@ -36,6 +36,7 @@ type Slot struct {
 
 // FixedTime is a weekly interval. Weekday 1 is Monday; StartMinute counts from local midnight.
 type FixedTime struct {
+	RequestID   uuid.UUID `json:"requestId"`
 	RoomID      uuid.UUID `json:"-"`
 	Weekday     int       `json:"weekday"`
 	StartMinute int       `json:"startMinute"`
@@ -44,6 +45,7 @@ type FixedTime struct {
 
 // Fault describes a report. ApplianceName is empty for a report on the room.
 type Fault struct {
+	ReportID      uuid.UUID         `json:"reportId"`
 	RoomID        uuid.UUID         `json:"-"`
 	ApplianceName string            `json:"applianceName"`
 	Category      api.FaultCategory `json:"category"`
