@@ -1,5 +1,6 @@
 import { expect, setOffline, test, type Page } from '../support';
-import { choosePhoto, confirmAccountAction, getButton, openTab, signIn } from '../support/accountSteps';
+import { choosePhoto, confirmAccountAction, signIn } from '../support/accountSteps';
+import { getButton, openTab } from '../support/commonSteps';
 import { drawSamplePhoto } from '../support/samplePhoto';
 
 const readStorage = (page: Page) => page.evaluate(() => JSON.stringify(localStorage));
@@ -51,7 +52,7 @@ test('a report with a photo is listed, and shows the photo', async ({ scenario, 
 test('leaving the only building leads to Join', async ({ scenario, openApp, t }) => {
   const page = await openApp(scenario.tenant);
   await openTab(page, t, 'Settings');
-  await getButton(page, 'Lindenstrasse 12, Apartment').click();
+  await getButton(page, 'Lindenstrasse 12, Apartment 3B').click();
   await getButton(page, t('settings.leave.action')).click();
   await expect(page.getByRole('heading', { name: t('settings.leave.title') })).toBeVisible();
   await getButton(page, t('settings.leave.action')).click();

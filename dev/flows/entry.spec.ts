@@ -1,5 +1,6 @@
 import { expect, setOffline, test } from '../support';
-import { getButton, joinBuilding, openTab, signIn } from '../support/accountSteps';
+import { joinBuilding, signIn } from '../support/accountSteps';
+import { getButton, openTab } from '../support/commonSteps';
 
 test('acceptance check 1: a new user with a tenant code lands on Schedule, with no bookings', async ({
   scenario,

@@ -1,6 +1,7 @@
 import { expect, test } from '../support';
 import { joinBuilding, sendFaultReport, signIn } from '../support/accountSteps';
-import { closeSheet, getButton, openSection } from '../support/manageSteps';
+import { closeSheet, getButton } from '../support/commonSteps';
+import { openSection } from '../support/manageSteps';
 
 test("acceptance check 10: a check-out's rating reaches the manager", async ({ scenario, openApp, t }) => {
   const booking = await scenario.tenant.bookSlot('2027-01-11 09:00');

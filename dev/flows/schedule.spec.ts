@@ -1,5 +1,6 @@
 import { expect, setOffline, test } from '../support';
-import { blockPeriod, getSlot, openBookings, openSlot, swipeLeft } from '../support/scheduleSteps';
+import { openTab } from '../support/commonSteps';
+import { blockPeriod, getSlot, openSlot, swipeLeft } from '../support/scheduleSteps';
 
 const FRIDAY_SLOT = '2027-01-15 09:00';
 
@@ -17,7 +18,7 @@ test('acceptance check 3: a free slot is booked in two taps, shows as mine and i
 
   await page.getByRole('button', { name: 'Done' }).click();
   await expect(getSlot(page, t, FRIDAY_SLOT)).toHaveAccessibleName(/Mine$/);
-  await openBookings(page, t);
+  await openTab(page, t, 'Bookings');
   await expect(
     page.getByRole('button', { name: /^Friday, 15 January, 09:00–11:00, Laundry A/ }),
   ).toBeVisible();
@@ -72,7 +73,7 @@ test('acceptance check 5: of two tenants who book one slot at once, one sees "sl
 test('a swipe cancels a booking and frees its slot', async ({ scenario, openApp, t }) => {
   await scenario.tenant.bookSlot(FRIDAY_SLOT);
   const page = await openApp(scenario.tenant);
-  await openBookings(page, t);
+  await openTab(page, t, 'Bookings');
 
   await swipeLeft(page.getByRole('button', { name: /^Friday, 15 January, 09:00–11:00, Laundry A/ }));
   await page.getByText('Cancel', { exact: true }).click();
@@ -125,7 +126,7 @@ test("a phone in Los Angeles shows Zurich's week, today and times", async ({
 
 test('a requested fixed time is listed as pending', async ({ scenario, openApp, t }) => {
   const page = await openApp(scenario.tenant);
-  await openBookings(page, t);
+  await openTab(page, t, 'Bookings');
   await page.getByRole('button', { name: 'Request a fixed time' }).click();
 
   await page.getByRole('radio', { name: 'Tuesday' }).click();

@@ -1,10 +1,7 @@
-import { expect, type Page, setOffline, test } from '../support';
+import { expect, setOffline, test } from '../support';
 import { joinBuilding, signIn } from '../support/accountSteps';
-import { createNotificationOptions, getStartButton, getSystemNotifications } from '../support/session';
-
-function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
-}
+import { getButton } from '../support/commonSteps';
+import { createNotificationOptions, getStartButton, getSystemNotifications } from '../support/sessionSteps';
 
 test('a new tenant books, checks in, sees a timer finish offline and checks out', async ({
   scenario,

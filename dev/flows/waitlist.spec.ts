@@ -1,5 +1,6 @@
 import { expect, test } from '../support';
-import { getSlot, openBookings, openSlot } from '../support/scheduleSteps';
+import { openTab } from '../support/commonSteps';
+import { getSlot, openSlot } from '../support/scheduleSteps';
 
 const FRIDAY_SLOT = '2027-01-15 09:00';
 
@@ -15,7 +16,7 @@ test('acceptance check 6: a cancellation notifies the waiting tenant and frees t
   await waiterPage.getByRole('button', { name: 'Alert me if free' }).click();
   await expect(getSlot(waiterPage, t, FRIDAY_SLOT)).toHaveAccessibleName(/Taken, alert on/);
 
-  await openBookings(holderPage, t);
+  await openTab(holderPage, t, 'Bookings');
   await holderPage.getByRole('button', { name: /^Cancel booking: Friday/ }).click();
   await holderPage
     .getByRole('dialog')
@@ -34,7 +35,7 @@ test('a tap on the notification opens the Book sheet of a slot in another week',
   const booking = await scenario.neighbour.bookSlot('2027-01-26 13:00');
   await scenario.tenant.createWaitAlert('2027-01-26 13:00');
   const page = await openApp(scenario.tenant);
-  await openBookings(page, t);
+  await openTab(page, t, 'Bookings');
   await expect(page.getByText('You are first in line')).toBeVisible();
   await scenario.neighbour.cancelBooking(booking);
 

@@ -2,7 +2,9 @@ import { addDays } from 'date-fns/addDays';
 import { lightFormat } from 'date-fns/lightFormat';
 
 import { capture, expect, setOffline, test, type Scenario } from '../support';
-import { openBookings, swipeLeft } from '../support/scheduleSteps';
+import { signIn } from '../support/accountSteps';
+import { holdRequests, openTab } from '../support/commonSteps';
+import { swipeLeft } from '../support/scheduleSteps';
 
 async function fillLists({ tenant, neighbour, manager, addTenant }: Scenario) {
   await tenant.bookSlot('2027-01-11 09:00');
@@ -21,7 +23,7 @@ test('upcoming bookings, the waitlist and fixed times', async ({ createScenario,
   const scenario = await createScenario({ room: { horizonDays: 7 } });
   await fillLists(scenario);
   const page = await openApp(scenario.tenant);
-  await openBookings(page, t);
+  await openTab(page, t, 'Bookings');
   await expect(page.getByText(t('bookings.waitlist.second'))).toBeVisible();
   await capture(page, 'bookings-upcoming');
 
@@ -30,7 +32,7 @@ test('upcoming bookings, the waitlist and fixed times', async ({ createScenario,
   await capture(page, 'bookings-swipe');
 
   await page.reload();
-  await openBookings(page, t);
+  await openTab(page, t, 'Bookings');
   await page.getByText(t('bookings.fixed.statuses.approved')).evaluate((badge) => badge.scrollIntoView());
   await capture(page, 'bookings-fixed-times');
 
@@ -46,7 +48,7 @@ test('upcoming bookings, the waitlist and fixed times', async ({ createScenario,
 test('leaving a waitlist while offline', async ({ scenario, openApp, t }) => {
   await fillLists(scenario);
   const page = await openApp(scenario.tenant);
-  await openBookings(page, t);
+  await openTab(page, t, 'Bookings');
   await expect(page.getByText(t('bookings.waitlist.first'))).toBeVisible();
   await setOffline(page, true);
   await expect(page.getByRole('alert').getByText(t('common.offline.banner'))).toBeVisible();
@@ -59,13 +61,26 @@ test('leaving a waitlist while offline', async ({ scenario, openApp, t }) => {
 
 test('no bookings', async ({ scenario, openApp, t }) => {
   const page = await openApp(scenario.tenant);
-  await openBookings(page, t);
+  await openTab(page, t, 'Bookings');
   await expect(page.getByText(t('bookings.empty.upcomingTitle'))).toBeVisible();
   await capture(page, 'bookings-empty');
 
   await page.getByRole('radio', { name: t('bookings.scopes.past') }).click();
   await expect(page.getByText(t('bookings.empty.pastTitle'))).toBeVisible();
   await capture(page, 'bookings-past-empty');
+});
+
+test('a list that is loading, and one that failed', async ({ scenario, server, openApp, t }) => {
+  const page = await openApp();
+  const failRequests = await holdRequests(page, /\/bookings\?/);
+  await signIn(page, t, server, scenario.tenant.email);
+  await openTab(page, t, 'Bookings');
+  await expect(page.getByRole('progressbar', { name: t('common.loading') })).toBeVisible();
+  await capture(page, 'bookings-loading');
+
+  failRequests();
+  await expect(page.getByText(t('common.loadFailed'))).toBeVisible();
+  await capture(page, 'bookings-error');
 });
 
 test('200 past bookings in a room with a long name', async ({ createScenario, openApp, clock, t }) => {
@@ -80,7 +95,7 @@ test('200 past bookings in a room with a long name', async ({ createScenario, op
   }
   await clock.advanceMinutes(24 * 60);
   const page = await openApp(tenant);
-  await openBookings(page, t);
+  await openTab(page, t, 'Bookings');
   await page.getByRole('radio', { name: t('bookings.scopes.past') }).click();
   await expect(page.getByText(t('bookings.phases.no_show')).first()).toBeVisible();
   await capture(page, 'bookings-past');
@@ -88,12 +103,12 @@ test('200 past bookings in a room with a long name', async ({ createScenario, op
 
 test('the fixed time request', async ({ scenario, openApp, t }) => {
   const page = await openApp(scenario.tenant);
-  await openBookings(page, t);
+  await openTab(page, t, 'Bookings');
   await page.getByRole('button', { name: t('bookings.fixed.request') }).click();
   await expect(page.getByRole('radio', { name: '07:00' })).toBeChecked();
   await capture(page, 'bookings-fixed-request');
 
-  await page.getByRole('textbox', { name: t('bookings.form.until'), exact: true }).fill('22');
+  await page.getByRole('textbox', { name: t('common.until'), exact: true }).fill('22');
   await page.getByRole('button', { name: t('bookings.form.submit') }).click();
   await page.getByText(t('bookings.form.errors.afterClosing', { time: '19:00' })).scrollIntoViewIfNeeded();
   await capture(page, 'bookings-fixed-request-error');

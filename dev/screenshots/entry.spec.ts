@@ -1,5 +1,6 @@
 import { capture, expect, setOffline, test } from '../support';
-import { getButton, joinBuilding, requestSignInCode } from '../support/accountSteps';
+import { joinBuilding, requestSignInCode } from '../support/accountSteps';
+import { getButton } from '../support/commonSteps';
 
 test('welcome and email', async ({ openApp, t }) => {
   const page = await openApp();

@@ -1,5 +1,6 @@
 import { capture, expect, setOffline, test } from '../support';
-import { getButton, openTab, signIn } from '../support/accountSteps';
+import { signIn } from '../support/accountSteps';
+import { getButton, holdRequests, openTab } from '../support/commonSteps';
 
 test('questions, tips and search', async ({ scenario, openApp, t }) => {
   const page = await openApp(scenario.tenant);
@@ -41,17 +42,22 @@ test('the support form', async ({ scenario, openApp, t }) => {
 
 test('loading and failing, for a user without a building', async ({ server, openApp, t }) => {
   const page = await openApp();
-  const { promise: failure, resolve: failRequest } = Promise.withResolvers<void>();
-  await page.route(/\/faq\?/, async (route) => {
-    await failure;
-    await route.fulfill({ response: await route.fetch(), status: 500, json: { code: 'internal_error' } });
-  });
+  const failRequests = await holdRequests(page, /\/faq\?/);
   await signIn(page, t, server, 'lea@example.com');
   await getButton(page, t('common.tabs.Help')).click();
   await expect(page.getByRole('progressbar', { name: t('common.loading') })).toBeVisible();
   await capture(page, 'help-loading');
 
-  failRequest();
+  failRequests();
   await expect(page.getByText(t('common.loadFailed'))).toBeVisible();
   await capture(page, 'help-error');
+});
+
+test('choosing the room of a problem', async ({ scenario, openApp, t }) => {
+  await scenario.addRoom({ name: 'Laundry B' });
+  const page = await openApp(scenario.tenant);
+  await openTab(page, t, 'Help');
+  await getButton(page, t('common.reportProblem')).click();
+  await expect(getButton(page, 'Laundry B')).toBeVisible();
+  await capture(page, 'help-choose-room');
 });

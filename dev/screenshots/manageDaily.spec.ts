@@ -1,5 +1,6 @@
 import { capture, expect, test, toInstant } from '../support';
-import { closeSheet, getButton, openSection } from '../support/manageSteps';
+import { closeSheet, getButton } from '../support/commonSteps';
+import { openSection } from '../support/manageSteps';
 import { drawSamplePhoto } from '../support/samplePhoto';
 import { blockPeriod } from '../support/scheduleSteps';
 
@@ -120,7 +121,7 @@ test('requests', async ({ scenario, openApp, t }) => {
   await capture(page, 'manage-requests');
 
   await page.getByRole('button', { name: '11:00–13:00' }).click();
-  await expect(getButton(page, t('manage.requests.end'))).toBeVisible();
+  await expect(getButton(page, t('bookings.fixed.end.action'))).toBeVisible();
   await capture(page, 'manage-request-approved');
 
   await closeSheet(page, t);
@@ -132,7 +133,7 @@ test('requests', async ({ scenario, openApp, t }) => {
   await expect(page.getByText(t('manage.requests.conflicts', { count: 2 }))).toBeVisible();
   await capture(page, 'manage-request-conflicts');
 
-  await getButton(page, t('manage.requests.cancelShort')).click();
+  await getButton(page, t('bookings.cancel')).click();
   await expect(page.getByRole('textbox', { name: t('manage.reason') })).toBeVisible();
   await capture(page, 'manage-booking-cancel');
 });

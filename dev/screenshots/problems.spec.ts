@@ -1,6 +1,7 @@
 import type { Translate } from '../../mobile/src/locales/catalog';
 import { capture, expect, setOffline, test, type Page } from '../support';
-import { choosePhoto, getButton, openTab } from '../support/accountSteps';
+import { choosePhoto } from '../support/accountSteps';
+import { getButton, openTab } from '../support/commonSteps';
 import { drawSamplePhoto } from '../support/samplePhoto';
 
 async function openReportScreen(page: Page, t: Translate): Promise<void> {
@@ -68,7 +69,7 @@ test('earlier reports, with long names and eight appliances', async ({ createSce
   await openReportScreen(page, t);
   await capture(page, 'problems-long-names');
 
-  await getButton(page, 'Industriewaschmaschine').scrollIntoViewIfNeeded();
+  await page.getByRole('button', { name: 'Industriewaschmaschine' }).scrollIntoViewIfNeeded();
   await capture(page, 'problems-reports');
 });
 

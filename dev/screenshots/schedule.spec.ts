@@ -1,4 +1,5 @@
 import { capture, expect, setOffline, test, type Scenario } from '../support';
+import { closeSheet, getButton, holdRequests, openTab } from '../support/commonSteps';
 import { blockPeriod, getSlot, openSlot, showDay } from '../support/scheduleSteps';
 
 const FREE_SLOT = '2027-01-15 09:00';
@@ -43,8 +44,7 @@ test('a busy week and its sheets', async ({ scenario, openApp, t }) => {
     await openSlot(page, t, start);
     await expect(page.getByRole('dialog')).toContainText(start.slice(11));
     await capture(page, `schedule-sheet-${name}`);
-    await page.getByRole('button', { name: t('common.close') }).click({ position: { x: 8, y: 8 } });
-    await expect(page.getByRole('dialog', { includeHidden: true })).toBeHidden();
+    await closeSheet(page, t);
   }
 });
 
@@ -150,7 +150,7 @@ test('long names, 8 appliances and many faults', async ({ createScenario, openAp
 
 test('a manager without an apartment', async ({ scenario, openApp, t }) => {
   const page = await openApp(scenario.manager);
-  await page.getByRole('tab', { name: t('common.tabs.Schedule') }).click();
+  await openTab(page, t, 'Schedule');
   await openSlot(page, t, FREE_SLOT);
   await expect(page.getByText(t('schedule.noApartment.message'))).toBeVisible();
   await capture(page, 'schedule-sheet-no-apartment');
@@ -161,6 +161,11 @@ test('a building with no room', async ({ scenario, openApp, t }) => {
   const page = await openApp(scenario.tenant);
   await expect(page.getByRole('heading', { name: t('schedule.noRoom.title') })).toBeVisible();
   await capture(page, 'schedule-no-room');
+
+  const managerPage = await openApp(scenario.manager);
+  await openTab(managerPage, t, 'Schedule');
+  await expect(managerPage.getByText(t('schedule.noRoom.manager'))).toBeVisible();
+  await capture(managerPage, 'schedule-no-room-manager');
 });
 
 test('offline', async ({ scenario, openApp, t }) => {
@@ -179,22 +184,24 @@ test('offline', async ({ scenario, openApp, t }) => {
 test('a week that is loading, and one that failed', async ({ scenario, openApp, t }) => {
   const page = await openApp(scenario.tenant);
   const nextWeekButton = page.getByRole('button', { name: t('schedule.week.next') });
-  const { promise: failure, resolve: failRequest } = Promise.withResolvers<void>();
-  await page.route('**/schedule?week=2027-W04', async (route) => {
-    const response = await route.fetch();
-    await failure;
-    await route.fulfill({
-      response,
-      status: 500,
-      json: { code: 'internal_error', message: 'internal error' },
-    });
-  });
+  const failRequests = await holdRequests(page, '**/schedule?week=2027-W04');
   await nextWeekButton.click();
   await nextWeekButton.click();
   await expect(page.getByRole('progressbar', { name: t('common.loading') })).toBeVisible();
   await capture(page, 'schedule-loading');
 
-  failRequest();
+  failRequests();
   await expect(page.getByText(t('common.loadFailed'))).toBeVisible();
   await capture(page, 'schedule-error');
+});
+
+test('the recovery screen, after a response that cannot be rendered', async ({ scenario, openApp, t }) => {
+  const page = await openApp(scenario.tenant);
+  await page.route('**/schedule?week=2027-W04', async (route) =>
+    route.fulfill({ response: await route.fetch(), json: {} }),
+  );
+  await getButton(page, t('schedule.week.next')).click();
+  await getButton(page, t('schedule.week.next')).click();
+  await expect(page.getByText(t('common.recovery.title'))).toBeVisible();
+  await capture(page, 'recovery');
 });

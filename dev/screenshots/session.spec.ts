@@ -1,15 +1,10 @@
-import { randomUUID } from 'node:crypto';
-
-import type { Translate, TranslationKey } from '../../mobile/src/locales/catalog';
-import { capture, expect, type Page, type Scenario, setOffline, test } from '../support';
-import { createNotificationOptions, getStartButton } from '../support/session';
+import type { Translate } from '../../mobile/src/locales/catalog';
+import { capture, expect, setOffline, test, type Page, type Scenario } from '../support';
+import { closeSheet, expectNoSheet, getButton, holdRequests } from '../support/commonSteps';
+import { createNotificationOptions, getStartButton } from '../support/sessionSteps';
 
 const RUNNING_SLOT = '2027-01-11 09:00';
 const NEXT_SLOT = '2027-01-11 11:00';
-
-function getButton(page: Page, t: Translate, key: TranslationKey) {
-  return page.getByRole('button', { name: t(key), exact: true });
-}
 
 /** Opens the booking that Schedule's summary shows. */
 async function openSummary(
@@ -18,7 +13,7 @@ async function openSummary(
   name: string | RegExp = /^Laundry A, .*\d\d:\d\d$|\d, .*: Laundry A$/,
 ) {
   await page.getByRole('button', { name }).first().click();
-  await expect(getButton(page, t, 'common.back')).toBeVisible();
+  await expect(getButton(page, t('common.back'))).toBeVisible();
 }
 
 /** Scrolls back first: on a small phone, clicking a row scrolls it into view. */
@@ -30,11 +25,6 @@ async function captureScreen(page: Page, name: string) {
 async function captureSheet(page: Page, name: string) {
   await expect(page.getByRole('dialog')).toBeInViewport({ ratio: 1 });
   await captureScreen(page, name);
-}
-
-async function closeSheet(page: Page, t: Translate) {
-  await getButton(page, t, 'common.close').click({ position: { x: 8, y: 8 } });
-  await expect(page.getByRole('dialog', { includeHidden: true })).toHaveCount(0);
 }
 
 async function hideSystemNotifications(page: Page) {
@@ -56,15 +46,15 @@ test('before check-in', async ({ scenario, clock, openApp, t }) => {
   await page.getByRole('button', { name: t('session.alarm.title') }).click();
   await page.getByRole('radio').nth(2).click();
   await captureSheet(page, 'session-alarm');
-  await getButton(page, t, 'session.alarm.set').click();
-  await expect(page.getByRole('dialog', { includeHidden: true })).toHaveCount(0);
+  await getButton(page, t('session.alarm.set')).click();
+  await expectNoSheet(page);
   await captureScreen(page, 'session-upcoming');
 
   await hideSystemNotifications(page);
   await clock.setTime('2027-01-11 10:50');
-  await expect(getButton(page, t, 'session.checkIn.action')).toBeEnabled();
+  await expect(getButton(page, t('session.checkIn.action'))).toBeEnabled();
   await captureScreen(page, 'session-check-in-open');
-  await getButton(page, t, 'common.back').click();
+  await getButton(page, t('common.back')).click();
   await expect(
     page.getByText(t('session.summary.checkInBy', { time: '11:30' }), { exact: true }),
   ).toBeVisible();
@@ -84,13 +74,13 @@ test('cancelling', async ({ scenario, openApp, t }) => {
   await expect(page.getByText('Washer 1')).toBeVisible();
   await captureScreen(page, 'session-days-ahead');
 
-  await getButton(page, t, 'session.cancel.action').click();
+  await getButton(page, t('session.cancel.action')).click();
   await captureSheet(page, 'session-cancel');
   await page
     .getByRole('dialog')
     .getByRole('button', { name: t('session.cancel.action') })
     .click();
-  await expect(page.getByRole('dialog', { includeHidden: true })).toHaveCount(0);
+  await expectNoSheet(page);
   await captureScreen(page, 'session-cancelled');
 });
 
@@ -129,9 +119,9 @@ test('timers', async ({ scenario, clock, openApp, t }) => {
 
   await setOffline(page, false);
   await getStartButton(page, t, 'Dryer', 50).click();
-  await expect(getButton(page, t, 'session.checkOut.action')).toBeEnabled();
+  await expect(getButton(page, t('session.checkOut.action'))).toBeEnabled();
   await captureScreen(page, 'session-timer-outlasts-slot');
-  await getButton(page, t, 'common.back').click();
+  await getButton(page, t('common.back')).click();
   await expect(page.getByRole('tab').first()).toBeVisible();
   await captureScreen(page, 'session-summary-timers');
 });
@@ -146,7 +136,7 @@ test('checking out', async ({ scenario, clock, openApp, t }) => {
   await captureScreen(page, 'session-overtime');
 
   await getStartButton(page, t, 'Dryer', 50).click();
-  await getButton(page, t, 'session.checkOut.action').click();
+  await getButton(page, t('session.checkOut.action')).click();
   await page.getByRole('radio').nth(3).click();
   await page.getByRole('checkbox').first().click();
   await captureSheet(page, 'session-check-out');
@@ -154,10 +144,10 @@ test('checking out', async ({ scenario, clock, openApp, t }) => {
     .getByRole('dialog')
     .getByRole('button', { name: t('session.checkOut.action') })
     .click();
-  await expect(getButton(page, t, 'session.checkOut.stopTimers')).toBeVisible();
+  await expect(getButton(page, t('session.checkOut.stopTimers'))).toBeVisible();
   await captureSheet(page, 'session-check-out-timers');
-  await getButton(page, t, 'session.checkOut.stopTimers').click();
-  await expect(page.getByRole('dialog', { includeHidden: true })).toHaveCount(0);
+  await getButton(page, t('session.checkOut.stopTimers')).click();
+  await expectNoSheet(page);
   await captureScreen(page, 'session-completed');
 });
 
@@ -171,7 +161,7 @@ test('a no-show', async ({ scenario, clock, openApp, t }) => {
   await captureScreen(page, 'session-no-show');
 
   await clock.setTime('2027-01-11 12:50');
-  await expect(getButton(page, t, 'session.backToSchedule')).toBeVisible();
+  await expect(getButton(page, t('session.backToSchedule'))).toBeVisible();
   await captureScreen(page, 'session-no-show-released');
 });
 
@@ -184,8 +174,8 @@ test('notifications refused', async ({ scenario, openApp, t }) => {
   await openSummary(page, t);
   await getStartButton(page, t, 'Washer 1', 45).click();
   await captureSheet(page, 'session-permission-explanation');
-  await getButton(page, t, 'session.permission.continue').click();
-  await expect(page.getByRole('dialog', { includeHidden: true })).toHaveCount(0);
+  await getButton(page, t('session.permission.continue')).click();
+  await expectNoSheet(page);
   await captureScreen(page, 'session-notifications-denied');
 });
 
@@ -220,18 +210,13 @@ test('a timer whose booking does not load', async ({ scenario, openApp, t }) => 
   await openSummary(page, t);
   await getStartButton(page, t, 'Washer 1', 45).click();
   await scenario.tenant.checkOut(booking);
-  let releaseRequest = () => {};
-  const release = new Promise<void>((resolve) => (releaseRequest = resolve));
-  await page.route(`**/bookings/${booking.id}`, async (route) => {
-    await release;
-    await route.continue({ url: route.request().url().replace(booking.id, randomUUID()) });
-  });
+  const failRequests = await holdRequests(page, `**/bookings/${booking.id}`);
   await page.addInitScript(() => localStorage.removeItem('oblo.queryCache'));
   await page.reload();
 
   await openSummary(page, t, /^Washer 1,/);
   await captureScreen(page, 'session-loading');
-  releaseRequest();
-  await expect(getButton(page, t, 'common.retry')).toBeVisible();
+  failRequests();
+  await expect(getButton(page, t('common.retry'))).toBeVisible();
   await captureScreen(page, 'session-load-failed');
 });

@@ -1,7 +1,7 @@
 import type { NotificationSettings } from '../src/standIns/notificationsSettings';
 import { capture, expect, setOffline, test, type Page } from '../support';
-import { getButton, openTab } from '../support/accountSteps';
-import { createNotificationOptions } from '../support/session';
+import { getButton, openTab } from '../support/commonSteps';
+import { createNotificationOptions } from '../support/sessionSteps';
 
 /** Presses the row that starts with `rowTitle`, and captures the sheet or screen with `heading`. */
 async function captureDestination(
@@ -28,6 +28,7 @@ test('the list and its sheets', async ({ scenario, openApp, t }) => {
     ['settings.name', 'entry.join.name', 'settings-name'],
     ['settings.language', 'settings.language', 'settings-language'],
     ['settings.reminders.lead', 'settings.reminders.lead', 'settings-reminder-lead'],
+    ['session.alarm.defaultTitle', 'session.alarm.defaultTitle', 'settings-default-alarm'],
     ['settings.signOut.action', 'settings.signOut.title', 'settings-sign-out'],
     ['settings.deleteAccount.action', 'settings.deleteAccount.title', 'settings-delete-account'],
     ['settings.buildings.join', 'entry.join.anotherTitle', 'settings-join-another'],
@@ -89,6 +90,10 @@ test('a manager of 40 buildings', async ({ scenario, openApp, t }) => {
     row.scrollIntoView({ block: 'center' }),
   );
   await capture(page, 'settings-many-buildings');
+
+  await getButton(page, t('settings.buildings.showAll', { total: 40 })).click();
+  await expect(getButton(page.getByRole('dialog'), 'Parkweg 1')).toBeVisible();
+  await capture(page, 'settings-all-buildings');
 });
 
 test('missing permissions', async ({ scenario, openApp, t }) => {

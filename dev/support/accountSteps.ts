@@ -1,8 +1,9 @@
-import { expect, type Locator, type Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 import type { Translate } from '../../mobile/src/locales/catalog';
 import type { Schemas } from '../src/apiClient';
 import type { DevServerClient } from '../src/devServerClient';
+import { getButton } from './commonSteps';
 
 /** Goes from Welcome to the screen that asks for the code. */
 export async function requestSignInCode(page: Page, t: Translate, email: string): Promise<void> {
@@ -48,15 +49,6 @@ export async function sendFaultReport(
   await page.getByRole('radio', { name: t(`common.faultCategories.${category}`), exact: true }).click();
   await page.getByRole('button', { name: t('problems.send') }).click();
   await page.getByRole('button', { name: t('common.done') }).click();
-}
-
-/** Finds the button or row whose label starts with `title`; a row's label goes on with its subtitle and value. */
-export function getButton(page: Page, title: string): Locator {
-  return page.locator(`[role="button"][aria-label^=${JSON.stringify(title)}]:not([aria-hidden="true"] *)`);
-}
-
-export function openTab(page: Page, t: Translate, tab: 'Bookings' | 'Help' | 'Settings'): Promise<void> {
-  return page.getByRole('tab', { name: t(`common.tabs.${tab}`) }).click();
 }
 
 /** Presses the Settings row of `action`, then the button of the sheet that asks for confirmation. */

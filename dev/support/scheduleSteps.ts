@@ -37,10 +37,6 @@ export function blockPeriod({ manager, room }: Scenario, start: string, end: str
   });
 }
 
-export async function openBookings(page: Page, t: Translate): Promise<void> {
-  await page.getByRole('tab', { name: t('common.tabs.Bookings') }).click();
-}
-
 /** Drags `row` to the left with the pointer. */
 export async function swipeLeft(row: Locator): Promise<void> {
   await row.hover();

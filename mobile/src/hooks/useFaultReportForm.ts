@@ -24,11 +24,11 @@ function isPhotoError(error: Error | null): boolean {
   return hasErrorCode(error, 'photo_invalid', 'photo_too_large', 'body_too_large');
 }
 
-export function useFaultReportForm(roomId: string, applianceId: string | undefined) {
+export function useFaultReportForm(roomId: string) {
   const id = useClientId();
   const [isSent, setSent] = useState(false);
   const form = useForm<FaultReportValues>({
-    defaultValues: { target: applianceId ?? null, category: null, description: '', photo: null },
+    defaultValues: { target: null, category: null, description: '', photo: null },
   });
   const { submit, isPending, error } = useWrite({
     write: createFault,

@@ -19,7 +19,7 @@ export type EntryParamList = {
 };
 
 export type AccountParamList = {
-  ReportProblem: { roomId: string; applianceId?: string };
+  ReportProblem: { roomId: string };
   JoinAnother: undefined;
   StoredData: undefined;
 };

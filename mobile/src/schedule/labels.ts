@@ -1,7 +1,7 @@
 import type { ApplianceType, Schedule, Schema, Slot } from '../api/types';
 import { translate, type TranslationKey } from '../locales';
 import { getDateInWeek } from '../utils/calendar';
-import { capitalize, formatDate, formatTimeRange, formatWeekday } from '../utils/format';
+import { capitalize, formatDate, formatTimeRange, formatWeekday, joinLabels } from '../utils/format';
 import type { SlotKind } from './slots';
 
 const APPLIANCE_COUNT_KEYS: [ApplianceType, TranslationKey][] = [
@@ -9,11 +9,6 @@ const APPLIANCE_COUNT_KEYS: [ApplianceType, TranslationKey][] = [
   ['dryer', 'schedule.appliances.dryer'],
   ['other', 'schedule.appliances.further'],
 ];
-
-/** Joins the parts that are present with commas. */
-export function joinLabels(...parts: (string | false | null | undefined)[]): string {
-  return parts.filter(Boolean).join(', ');
-}
 
 /** Returns 'Friday, 15 January, 09:00–11:00'. */
 export function formatInterval(interval: Schema['LocalInterval']): string {

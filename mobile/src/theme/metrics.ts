@@ -5,4 +5,4 @@ export const GUTTER = spacing.xl;
 
 export const radii = { field: 14, card: 20, sheet: 28, round: 999 } as const;
 
-export const sizes = { touchTarget: 44, button: 52, row: 60, tabBar: 64 } as const;
+export const sizes = { touchTarget: 44, button: 52, row: 60, tabBar: 64, timeChip: 60 } as const;

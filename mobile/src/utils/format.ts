@@ -59,3 +59,8 @@ export function formatDuration(totalMinutes: number): string {
 export function countCharacters(text: string): number {
   return Array.from(text).length;
 }
+
+/** Joins the parts that are present with commas. */
+export function joinLabels(...parts: (string | false | null | undefined)[]): string {
+  return parts.filter(Boolean).join(', ');
+}

@@ -7,12 +7,12 @@ import { useBookingAlarm } from '../../hooks/useAlarms';
 import { useRoomLabel } from '../../hooks/useBookableRooms';
 import { useServerClockSelector } from '../../hooks/useClockSelector';
 import { useTranslation } from '../../locales';
-import { formatInterval, joinLabels } from '../../schedule/labels';
-import { radii, sizes, type Tone } from '../../theme';
+import { formatInterval } from '../../schedule/labels';
+import type { Tone } from '../../theme';
 import { canCancelBooking, getSessionPhase, type SessionPhase } from '../../timers/sessionPhase';
 import { getLocalTime } from '../../utils/calendar';
-import { capitalize, formatTimeRange } from '../../utils/format';
-import { DateTile, Icon, ListRow, StatusBadge, Touchable } from '../ui';
+import { capitalize, formatTimeRange, joinLabels } from '../../utils/format';
+import { DateTile, ListRow, RoundButton } from '../ui';
 import { SwipeToCancel } from './SwipeToCancel';
 
 /** The phases that need a remark. An upcoming or completed booking is the ordinary case of its list. */
@@ -56,18 +56,17 @@ export function BookingRow({ booking, divider, onCancel }: BookingRowProps) {
       title={formatTimeRange(booking)}
       subtitle={subtitle}
       accessibilityLabel={joinLabels(interval, subtitle, status)}
-      trailing={status && tone && <StatusBadge label={status} tone={tone} />}
-      action={
+      badges={status && tone ? [{ label: status, tone }] : []}
+      iconAction={
         hasCancelButton && (
-          <Touchable
-            aria-label={t('bookings.cancelBooking', { slot: interval })}
-            onPress={() => onCancel(booking)}
-            style={styles.cancelButton}
-          >
-            <View style={isSwiped && styles.hidden}>
-              <Icon name="close-circle-outline" />
-            </View>
-          </Touchable>
+          <View style={[styles.cancelButton, isSwiped && styles.hidden]}>
+            <RoundButton
+              icon="close-circle-outline"
+              plainColor="onSurfaceVariant"
+              label={t('bookings.cancelBooking', { slot: interval })}
+              onPress={() => onCancel(booking)}
+            />
+          </View>
         )
       }
       chevron={!hasCancelButton && !tone}
@@ -86,13 +85,6 @@ export function BookingRow({ booking, divider, onCancel }: BookingRowProps) {
 
 const styles = StyleSheet.create({
   hidden: { opacity: 0 },
-  cancelButton: {
-    width: sizes.touchTarget,
-    height: sizes.touchTarget,
-    // Aligns the icon, not the touch target around it, with the gutter.
-    marginRight: -10,
-    borderRadius: radii.round,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
+  // Aligns the icon, not the touch target around it, with the gutter.
+  cancelButton: { marginRight: -10 },
 });

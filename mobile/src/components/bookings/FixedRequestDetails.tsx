@@ -3,11 +3,11 @@ import { useState } from 'react';
 import type { Schema } from '../../api/types';
 import { useRoomLabel } from '../../hooks/useBookableRooms';
 import { useEndFixedRequest } from '../../hooks/useFixedRequests';
-import { useTranslation } from '../../locales';
+import { translate, useTranslation } from '../../locales';
 import { formatRecurrence } from '../../schedule/labels';
 import type { Tone } from '../../theme';
 import { formatTimeRange } from '../../utils/format';
-import { Button, ConfirmSheet, ListRow, SheetContent, StatusBadge } from '../ui';
+import { Button, ConfirmSheet, ListRow, SheetContent, type StatusBadgeProps } from '../ui';
 
 type Status = Schema['FixedRequestStatus'];
 
@@ -20,9 +20,8 @@ const STATUS_TONES: Record<Status, Tone> = {
 
 const END_ACTIONS: Partial<Record<Status, 'withdraw' | 'end'>> = { pending: 'withdraw', approved: 'end' };
 
-export function FixedRequestBadge({ status }: { status: Status }) {
-  const t = useTranslation();
-  return <StatusBadge label={t(`bookings.fixed.statuses.${status}`)} tone={STATUS_TONES[status]} />;
+export function getFixedRequestBadge(status: Status): StatusBadgeProps {
+  return { label: translate(`bookings.fixed.statuses.${status}`), tone: STATUS_TONES[status] };
 }
 
 type FixedRequestDetailsProps = { request: Schema['FixedRequest']; onClose: () => void };
@@ -60,7 +59,7 @@ export function FixedRequestDetails({ request, onClose }: FixedRequestDetailsPro
       <ListRow
         icon="washing-machine"
         title={getRoomLabel(request)}
-        trailing={<FixedRequestBadge status={request.status} />}
+        badges={[getFixedRequestBadge(request.status)]}
       />
       {request.note !== '' && (
         <ListRow divider icon="text" title={t('bookings.fixed.note')} subtitle={request.note} />

@@ -10,7 +10,9 @@ import { sizes, spacing } from '../../theme';
 import { capitalize, formatTimeRange, formatWeekday } from '../../utils/format';
 import {
   AppText,
-  ChipGroup,
+  ChipField,
+  FieldGroup,
+  FieldRow,
   FormTextField,
   FormTimeField,
   Screen,
@@ -18,8 +20,6 @@ import {
   StackHeader,
   WriteButton,
 } from '../ui';
-import { ChipSection } from './ChipSection';
-import { FormSection } from './FormSection';
 import { TimeProposals } from './TimeProposals';
 
 const UNKNOWN_TIMES = { startTime: '··:··', endTime: '··:··' };
@@ -55,21 +55,19 @@ export function FixedTimeForm({ room, onRoomChange, onSent }: FixedTimeFormProps
         </AppText>
       </View>
       {rooms.length > 1 && (
-        <FormSection title={t('bookings.form.room')}>
-          <ChipGroup
-            label={t('bookings.form.room')}
-            options={rooms.map(({ id, name }) => ({
-              value: id,
-              label: getRoomLabel({ roomId: id, roomName: name }),
-            }))}
-            value={room.id}
-            onChange={onRoomChange}
-          />
-        </FormSection>
+        <ChipField
+          label={t('bookings.form.room')}
+          options={rooms.map(({ id, name }) => ({
+            value: id,
+            label: getRoomLabel({ roomId: id, roomName: name }),
+          }))}
+          value={room.id}
+          onChange={onRoomChange}
+        />
       )}
-      <ChipSection
+      <ChipField
         minChipWidth={sizes.touchTarget}
-        title={t('bookings.form.weekday')}
+        label={t('bookings.form.weekday')}
         options={room.openWeekdays.map((weekday) => ({
           value: weekday,
           label: capitalize(formatWeekday(weekday, 'weekdayShort')),
@@ -79,16 +77,12 @@ export function FixedTimeForm({ room, onRoomChange, onSent }: FixedTimeFormProps
         onChange={form.setWeekday}
       />
       <TimeProposals room={room} range={form.range} onChange={form.setRange} />
-      <FormSection title={t('bookings.form.customTime')}>
-        <View style={styles.times}>
-          <View style={styles.time}>
-            <FormTimeField control={control} name="startTime" label={t('bookings.form.from')} />
-          </View>
-          <View style={styles.time}>
-            <FormTimeField control={control} name="endTime" label={t('bookings.form.until')} />
-          </View>
-        </View>
-      </FormSection>
+      <FieldGroup hint={t('bookings.form.customTime')}>
+        <FieldRow>
+          <FormTimeField control={control} name="startTime" label={t('common.from')} />
+          <FormTimeField control={control} name="endTime" label={t('common.until')} />
+        </FieldRow>
+      </FieldGroup>
       <FormTextField
         control={control}
         name="note"
@@ -104,6 +98,4 @@ export function FixedTimeForm({ room, onRoomChange, onSent }: FixedTimeFormProps
 
 const styles = StyleSheet.create({
   content: { gap: spacing.lg },
-  times: { flexDirection: 'row', gap: spacing.sm },
-  time: { flex: 1 },
 });

@@ -6,11 +6,10 @@ import type { Schema } from '../../api/types';
 import { useBookableRooms, useRoomLabel } from '../../hooks/useBookableRooms';
 import { useFixedRequests } from '../../hooks/useFixedRequests';
 import { useTranslation } from '../../locales';
-import { formatRecurrence, joinLabels } from '../../schedule/labels';
-import { formatDate, formatTimeRange } from '../../utils/format';
-import { ListRow, SectionHeading, Sheet } from '../ui';
-import { FixedRequestBadge, FixedRequestDetails } from './FixedRequestDetails';
-import { SectionLoadError } from './SectionLoadError';
+import { formatRecurrence } from '../../schedule/labels';
+import { formatDate, formatTimeRange, joinLabels } from '../../utils/format';
+import { ListRow, RetryNotice, SectionHeading, Sheet } from '../ui';
+import { FixedRequestDetails, getFixedRequestBadge } from './FixedRequestDetails';
 
 type RequestRowProps = { request: Schema['FixedRequest']; divider: boolean; onPress: () => void };
 
@@ -19,6 +18,7 @@ function RequestRow({ request, ...rowProps }: RequestRowProps) {
   const getRoomLabel = useRoomLabel();
   const hasSeveralRooms = useBookableRooms().length > 1;
   const title = formatRecurrence(request.weekday);
+  const badge = getFixedRequestBadge(request.status);
   const lines = [
     formatTimeRange(request),
     hasSeveralRooms && getRoomLabel(request),
@@ -29,8 +29,8 @@ function RequestRow({ request, ...rowProps }: RequestRowProps) {
       icon="repeat"
       title={title}
       subtitle={lines.join('\n')}
-      trailing={<FixedRequestBadge status={request.status} />}
-      accessibilityLabel={joinLabels(title, ...lines, t(`bookings.fixed.statuses.${request.status}`))}
+      badges={[badge]}
+      accessibilityLabel={joinLabels(title, ...lines, badge.label)}
       {...rowProps}
     />
   );
@@ -50,7 +50,7 @@ export function FixedTimeSection() {
   return (
     <View>
       <SectionHeading title={t('bookings.fixed.title')} />
-      <SectionLoadError query={query} />
+      {query.isLoadingError && <RetryNotice message={t('common.loadFailed')} onRetry={query.refetch} />}
       {requests.map((request, index) => (
         <RequestRow
           key={request.id}

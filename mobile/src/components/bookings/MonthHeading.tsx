@@ -1,22 +1,13 @@
-import { StyleSheet } from 'react-native';
-
 import type { Booking } from '../../api/types';
 import { floorToMinute, useServerClockSelector } from '../../hooks/useClockSelector';
-import { spacing } from '../../theme';
 import { getLocalDate } from '../../utils/calendar';
 import { capitalize, formatDate } from '../../utils/format';
-import { AppText } from '../ui';
+import { GroupHeading } from '../ui';
 
 /** Names the month that `booking` begins. A list that starts in the current month needs no heading. */
 export function MonthHeading({ booking, isFirst }: { booking: Booking; isFirst: boolean }) {
   const today = getLocalDate(useServerClockSelector(floorToMinute), booking.timezone);
   const month = formatDate(booking.date, 'monthYear');
   if (isFirst && month === formatDate(today, 'monthYear')) return null;
-  return (
-    <AppText variant="label" color="onSurfaceVariant" role="heading" style={styles.heading}>
-      {capitalize(month)}
-    </AppText>
-  );
+  return <GroupHeading title={capitalize(month)} />;
 }
-
-const styles = StyleSheet.create({ heading: { marginTop: spacing.sm } });

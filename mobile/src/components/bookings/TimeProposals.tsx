@@ -6,13 +6,11 @@ import {
   moveRange,
   type MinuteRange,
 } from '../../schedule/fixedTimes';
+import { sizes } from '../../theme';
 import { convertTimeToMinutes } from '../../utils/calendar';
 import { formatDuration } from '../../utils/format';
-import { ChipGroup } from '../ui';
-import { ChipSection } from './ChipSection';
-import { FormSection } from './FormSection';
+import { ChipField } from '../ui';
 
-const TIME_CHIP_WIDTH = 60;
 const WHOLE_DAY = 'wholeDay';
 
 type TimeProposalsProps = { room: Room; range: MinuteRange | null; onChange: (range: MinuteRange) => void };
@@ -28,9 +26,9 @@ export function TimeProposals({ room, range, onChange }: TimeProposalsProps) {
 
   return (
     <>
-      <ChipSection
-        minChipWidth={TIME_CHIP_WIDTH}
-        title={t('bookings.form.start')}
+      <ChipField
+        minChipWidth={sizes.timeChip}
+        label={t('bookings.form.start')}
         options={room.slotTimes.map(({ startTime }) => ({
           value: convertTimeToMinutes(startTime),
           label: startTime,
@@ -38,19 +36,15 @@ export function TimeProposals({ room, range, onChange }: TimeProposalsProps) {
         value={range?.start}
         onChange={(newStart) => onChange(moveRange(room, range, newStart))}
       />
-      <FormSection title={t('bookings.form.duration')}>
-        <ChipGroup<number | typeof WHOLE_DAY>
-          label={t('bookings.form.duration')}
-          options={[
-            ...durations.map((minutes) => ({ value: minutes, label: formatDuration(minutes) })),
-            { value: WHOLE_DAY, label: t('bookings.form.wholeDay') },
-          ]}
-          value={isWholeDay ? WHOLE_DAY : range && range.end - range.start}
-          onChange={(duration) =>
-            onChange(duration === WHOLE_DAY ? opening : { start, end: start + duration })
-          }
-        />
-      </FormSection>
+      <ChipField<number | typeof WHOLE_DAY>
+        label={t('bookings.form.duration')}
+        options={[
+          ...durations.map((minutes) => ({ value: minutes, label: formatDuration(minutes) })),
+          { value: WHOLE_DAY, label: t('common.wholeDay') },
+        ]}
+        value={isWholeDay ? WHOLE_DAY : range && range.end - range.start}
+        onChange={(duration) => onChange(duration === WHOLE_DAY ? opening : { start, end: start + duration })}
+      />
     </>
   );
 }

@@ -6,10 +6,9 @@ import type { Schema } from '../../api/types';
 import { useBookableRooms, useRoomLabel } from '../../hooks/useBookableRooms';
 import { useDeleteWaitAlert, useWaitAlerts } from '../../hooks/useWaitAlerts';
 import { useTranslation } from '../../locales';
-import { describeQueuePosition, formatInterval, joinLabels } from '../../schedule/labels';
-import { capitalize, formatTimeRange } from '../../utils/format';
-import { ConfirmSheet, DateTile, Icon, ListRow, SectionHeading } from '../ui';
-import { SectionLoadError } from './SectionLoadError';
+import { describeQueuePosition, formatInterval } from '../../schedule/labels';
+import { capitalize, formatTimeRange, joinLabels } from '../../utils/format';
+import { ConfirmSheet, DateTile, Icon, ListRow, RetryNotice, SectionHeading } from '../ui';
 
 type WaitAlert = Schema['WaitAlert'];
 
@@ -54,7 +53,7 @@ export function WaitlistSection() {
   return (
     <View>
       {(alerts.length > 0 || query.isLoadingError) && <SectionHeading title={t('bookings.waitlist.title')} />}
-      <SectionLoadError query={query} />
+      {query.isLoadingError && <RetryNotice message={t('common.loadFailed')} onRetry={query.refetch} />}
       {alerts.map((alert, index) => (
         <AlertRow key={alert.id} alert={alert} divider={index > 0} onRemove={() => setAlertToRemove(alert)} />
       ))}

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useIsSignedIn } from '../../context/authStore';
 import { spacing } from '../../theme';
-import { AppText, Screen, StackHeader } from '../ui';
+import { AppText, FittedTitle, Screen, StackHeader } from '../ui';
 
 type EntryStepProps = {
   title: string;
@@ -25,9 +25,7 @@ export function EntryStep({
   return (
     <Screen hidesOfflineBanner={!isSignedIn} header={header} footer={footer} contentStyle={styles.content}>
       <View style={styles.intro}>
-        <AppText variant="title" role="heading">
-          {title}
-        </AppText>
+        <FittedTitle title={title} />
         <AppText variant="value" color="onSurfaceVariant">
           {description}
         </AppText>

@@ -1,5 +1,5 @@
 import { useTranslation } from '../../locales';
-import { IconAvatar, ListRow, SectionHeading } from '../ui';
+import { ListRow, SectionHeading } from '../ui';
 
 const TIPS = [
   { name: 'temperature', icon: 'thermometer-low' },
@@ -17,7 +17,8 @@ export function LaundryTips() {
       {TIPS.map(({ name, icon }, index) => (
         <ListRow
           key={name}
-          leading={<IconAvatar icon={icon} />}
+          icon={icon}
+          avatarTone="neutral"
           title={t(`help.tips.${name}.title`)}
           subtitle={t(`help.tips.${name}.text`)}
           divider={index > 0}

@@ -3,7 +3,7 @@ import { useState } from 'react';
 
 import { useMemberships } from '../../hooks/useMe';
 import { useTranslation } from '../../locales';
-import { IconAvatar, ListRow, Sheet, SheetContent } from '../ui';
+import { ListRow, Sheet, SheetList } from '../ui';
 
 /** Opens Report problem, after asking for the room if the user has several. */
 export function ReportProblemRow() {
@@ -24,7 +24,8 @@ export function ReportProblemRow() {
   return (
     <>
       <ListRow
-        leading={<IconAvatar icon="wrench-outline" tone="primary" />}
+        icon="wrench-outline"
+        avatarTone="primary"
         title={t('common.reportProblem')}
         subtitle={t('help.reportHint')}
         chevron
@@ -32,10 +33,12 @@ export function ReportProblemRow() {
         onPress={() => (rooms.length === 1 ? openReportForm(firstRoom.id) : setChoosingRoom(true))}
       />
       <Sheet visible={isChoosingRoom} onClose={() => setChoosingRoom(false)}>
-        <SheetContent title={t('problems.chooseRoom')}>
-          {rooms.map(({ id, name, buildingName }, index) => (
+        <SheetList
+          title={t('problems.chooseRoom')}
+          data={rooms}
+          keyExtractor={({ id }) => id}
+          renderItem={({ item: { id, name, buildingName }, index }) => (
             <ListRow
-              key={id}
               icon="washing-machine"
               title={name}
               subtitle={buildingName}
@@ -43,8 +46,8 @@ export function ReportProblemRow() {
               divider={index > 0}
               onPress={() => openReportForm(id)}
             />
-          ))}
-        </SheetContent>
+          )}
+        />
       </Sheet>
     </>
   );

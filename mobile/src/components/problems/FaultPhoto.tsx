@@ -3,7 +3,7 @@ import { Image, StyleSheet, View } from 'react-native';
 import { useFaultPhoto } from '../../hooks/useFaultPhoto';
 import { useTranslation } from '../../locales';
 import { radii, useColors } from '../../theme';
-import { Notice, Skeleton, SkeletonBlock } from '../ui';
+import { RetryNotice, Skeleton, SkeletonBlock } from '../ui';
 
 const PHOTO_HEIGHT = 240;
 
@@ -26,16 +26,7 @@ export function FaultPhoto({ faultId }: { faultId: string }) {
       </View>
     );
   }
-  if (error) {
-    return (
-      <Notice
-        tone="neutral"
-        icon="image-off-outline"
-        message={t('problems.photo.loadFailed')}
-        action={{ label: t('common.retry'), onPress: () => void refetch() }}
-      />
-    );
-  }
+  if (error) return <RetryNotice message={t('problems.photo.loadFailed')} onRetry={refetch} />;
   return (
     <Skeleton>
       <SkeletonBlock height={PHOTO_HEIGHT} />

@@ -1,9 +1,8 @@
 import type { Schema } from '../../api/types';
-import { useTranslation } from '../../locales';
 import { formatFaultOrigin, formatFaultTitle } from '../../utils/faultFormat';
 import { formatDate } from '../../utils/format';
 import { APPLIANCE_ICONS, ListRow } from '../ui';
-import { FaultStatusBadge } from './FaultStatusBadge';
+import { getFaultBadge } from './faultBadge';
 
 type FaultReportRowProps = {
   report: Schema['FaultReport'];
@@ -14,7 +13,6 @@ type FaultReportRowProps = {
 };
 
 export function FaultReportRow({ report, currentRoomId, divider, onPress }: FaultReportRowProps) {
-  const t = useTranslation();
   const title = formatFaultTitle(report);
   const subtitle =
     report.roomId === currentRoomId ? formatDate(report.date, 'dayMonth') : formatFaultOrigin(report);
@@ -23,8 +21,7 @@ export function FaultReportRow({ report, currentRoomId, divider, onPress }: Faul
       icon={report.applianceType ? APPLIANCE_ICONS[report.applianceType] : 'floor-plan'}
       title={title}
       subtitle={subtitle}
-      trailing={<FaultStatusBadge status={report.status} />}
-      accessibilityLabel={[title, subtitle, t(`problems.status.${report.status}`)].join(', ')}
+      badges={[getFaultBadge(report.status)]}
       divider={divider}
       onPress={onPress}
     />

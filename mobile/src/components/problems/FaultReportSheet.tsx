@@ -4,9 +4,9 @@ import type { Schema } from '../../api/types';
 import { useTranslation } from '../../locales';
 import { spacing } from '../../theme';
 import { formatFaultOrigin, formatFaultTitle } from '../../utils/faultFormat';
-import { AppText, Button, Sheet, SheetContent } from '../ui';
+import { AppText, Button, Sheet, SheetContent, StatusBadge, TextPanel } from '../ui';
+import { getFaultBadge } from './faultBadge';
 import { FaultPhoto } from './FaultPhoto';
-import { FaultStatusBadge } from './FaultStatusBadge';
 
 type FaultReportSheetProps = { report: Schema['FaultReport'] | undefined; onClose: () => void };
 
@@ -19,16 +19,16 @@ export function FaultReportSheet({ report, onClose }: FaultReportSheetProps) {
         <SheetContent
           overline={formatFaultOrigin(report)}
           title={formatFaultTitle(report)}
-          footer={<Button variant="tonal" label={t('common.close')} onPress={onClose} />}
+          footer={<Button variant="tonal" label={t('common.done')} onPress={onClose} />}
         >
           <View style={styles.content}>
             <View style={styles.status}>
-              <FaultStatusBadge status={report.status} />
+              <StatusBadge {...getFaultBadge(report.status)} />
               <AppText variant="secondary" color="onSurfaceVariant" style={styles.statusDetail}>
                 {t(`problems.statusDetail.${report.status}`)}
               </AppText>
             </View>
-            {report.description !== '' && <AppText>{report.description}</AppText>}
+            {report.description !== '' && <TextPanel text={report.description} />}
             {report.photoUrl !== undefined && <FaultPhoto faultId={report.id} />}
           </View>
         </SheetContent>
@@ -39,6 +39,12 @@ export function FaultReportSheet({ report, onClose }: FaultReportSheetProps) {
 
 const styles = StyleSheet.create({
   content: { gap: spacing.md },
-  status: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  statusDetail: { flex: 1 },
+  status: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+  },
+  statusDetail: { flexShrink: 1 },
 });

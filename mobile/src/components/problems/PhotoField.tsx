@@ -47,7 +47,7 @@ export function PhotoField({ photo, error, onChange }: PhotoFieldProps) {
           subtitle={t('problems.photo.audience')}
           accessibilityLabel={t('problems.photo.replace')}
           onPress={pickPhoto}
-          action={
+          iconAction={
             <RoundButton icon="close" label={t('problems.photo.remove')} onPress={() => changePhoto(null)} />
           }
         />

@@ -13,8 +13,8 @@ export function BuildingWithoutRoom({ membership }: { membership: Membership }) 
   const me = useMe();
   const { role, managerOrg, buildingId } = membership;
   const setupAction = {
-    label: t('schedule.noRoom.action'),
-    onPress: () => navigation.navigate('ManageBuilding', { buildingId }),
+    label: t('manage.setup.room.action'),
+    onPress: () => navigation.navigate('ManageNewRoom', { buildingId }),
   };
   return (
     <Screen header={<ScheduleHeader membership={membership} room={undefined} />} onRefresh={me.refetch}>

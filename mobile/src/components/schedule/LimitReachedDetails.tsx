@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 
 import type { Schema } from '../../api/types';
 import { useTranslation } from '../../locales';
-import { formatInterval, formatUsage, joinLabels } from '../../schedule/labels';
-import { capitalize, formatTimeRange } from '../../utils/format';
+import { formatInterval, formatUsage } from '../../schedule/labels';
+import { capitalize, formatTimeRange, joinLabels } from '../../utils/format';
 import { Button, DateTile, ListRow, SheetContent } from '../ui';
 import type { SlotDetailsProps } from './SlotSheetContent';
 

@@ -2,10 +2,9 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Schedule, Slot } from '../../api/types';
 import { useTranslation } from '../../locales';
-import { joinLabels } from '../../schedule/labels';
 import { findNextFreeSlot, hasSlotStarted, isLimitReached } from '../../schedule/slots';
 import { radii, spacing, useColors } from '../../theme';
-import { capitalize, formatRelativeDate, formatTimeRange } from '../../utils/format';
+import { capitalize, formatRelativeDate, formatTimeRange, joinLabels } from '../../utils/format';
 import { AppText, Icon, Notice, Touchable } from '../ui';
 import { useGridLayout } from './gridLayout';
 

@@ -1,13 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { Fragment, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { useState } from 'react';
 
 import type { Membership, Schema } from '../../api/types';
 import { selectRoom } from '../../context/accountStore';
 import { useMemberships } from '../../hooks/useMe';
 import { useTranslation } from '../../locales';
-import { spacing } from '../../theme';
-import { AppText, RadioRow, RoundButton, Sheet, SheetContent, TabHeader } from '../ui';
+import { GroupHeading, RadioRow, RoundButton, Sheet, SheetList, TabHeader } from '../ui';
 
 type ScheduleHeaderProps = { membership: Membership; room: Schema['RoomSummary'] | undefined };
 
@@ -45,12 +43,13 @@ export function ScheduleHeader({ membership: activeMembership, room: activeRoom 
         }
       />
       <Sheet visible={isSelectorOpen} onClose={() => setSelectorOpen(false)}>
-        <SheetContent title={t('schedule.selector.title')}>
-          {memberships.map((membership) => (
-            <Fragment key={membership.id}>
-              <AppText variant="label" color="onSurfaceVariant" role="heading" style={styles.building}>
-                {membership.buildingName}
-              </AppText>
+        <SheetList
+          title={t('schedule.selector.title')}
+          data={memberships}
+          keyExtractor={({ id }) => id}
+          renderItem={({ item: membership }) => (
+            <>
+              <GroupHeading title={membership.buildingName} />
               {listChoices(membership).map((room, index) => (
                 <RadioRow
                   key={room?.id ?? membership.id}
@@ -64,12 +63,10 @@ export function ScheduleHeader({ membership: activeMembership, room: activeRoom 
                   }}
                 />
               ))}
-            </Fragment>
-          ))}
-        </SheetContent>
+            </>
+          )}
+        />
       </Sheet>
     </>
   );
 }
-
-const styles = StyleSheet.create({ building: { marginTop: spacing.sm } });

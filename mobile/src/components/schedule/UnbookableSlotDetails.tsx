@@ -44,7 +44,7 @@ export function UnbookableSlotDetails(props: SlotDetailsProps & { kind: Unbookab
       subtitle: t('schedule.noApartment.message'),
       action: {
         label: t('schedule.noApartment.action'),
-        onPress: () => navigation.navigate('ManageBuilding', { buildingId: membership.buildingId }),
+        onPress: () => navigation.navigate('ManageMembers', { buildingId: membership.buildingId }),
       },
     },
   };

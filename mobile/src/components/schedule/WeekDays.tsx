@@ -2,11 +2,10 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Schedule } from '../../api/types';
 import { useTranslation } from '../../locales';
-import { joinLabels } from '../../schedule/labels';
 import { getSlotKind } from '../../schedule/slots';
 import { radii, spacing, useColors } from '../../theme';
 import { getDateInWeek } from '../../utils/calendar';
-import { capitalize, formatDate } from '../../utils/format';
+import { capitalize, formatDate, joinLabels } from '../../utils/format';
 import { AppText, Touchable } from '../ui';
 import { DAY_COUNT, TIME_COLUMN_WIDTH, useGridLayout } from './gridLayout';
 

@@ -2,13 +2,12 @@ import { StyleSheet, View } from 'react-native';
 
 import type { ScheduleWeek } from '../../hooks/useScheduleWeek';
 import { useTranslation } from '../../locales';
-import { formatUsage } from '../../schedule/labels';
+import { formatUsage, formatWeekRange } from '../../schedule/labels';
 import { GUTTER, spacing, useColors } from '../../theme';
 import { formatDate } from '../../utils/format';
-import { Notice } from '../ui';
+import { AppText, Notice, Pager } from '../ui';
 import { useGridLayout } from './gridLayout';
 import { GridHeader, WeekStrip } from './WeekDays';
-import { WeekPager } from './WeekPager';
 
 /** The week's dates, usage and paging. It is opaque, since the grid scrolls under it. */
 export function WeekHeader({ view, hasApartment }: { view: ScheduleWeek; hasApartment: boolean }) {
@@ -20,12 +19,15 @@ export function WeekHeader({ view, hasApartment }: { view: ScheduleWeek; hasApar
 
   return (
     <View style={[styles.header, { backgroundColor: colors.background }]}>
-      <WeekPager
-        week={week}
-        subtitle={hasApartment ? schedule && formatUsage(schedule.usage) : t('schedule.noApartment.summary')}
-        onPrevious={showPreviousWeek}
-        onNext={showNextWeek}
-      />
+      <Pager
+        title={formatWeekRange(week)}
+        previous={{ label: t('schedule.week.previous'), onPress: showPreviousWeek }}
+        next={{ label: t('schedule.week.next'), onPress: showNextWeek }}
+      >
+        <AppText variant="secondary" color="onSurfaceVariant" style={styles.usage}>
+          {hasApartment ? schedule && formatUsage(schedule.usage) : t('schedule.noApartment.summary')}
+        </AppText>
+      </Pager>
       {schedule && !showNextWeek && (
         <Notice
           tone="neutral"
@@ -54,4 +56,6 @@ export function WeekHeader({ view, hasApartment }: { view: ScheduleWeek; hasApar
 
 const styles = StyleSheet.create({
   header: { gap: spacing.xs, paddingHorizontal: GUTTER, paddingTop: spacing.sm, paddingBottom: spacing.xxs },
+  // The line keeps its height while a week loads, so that the buttons stay under the finger.
+  usage: { minHeight: spacing.lg },
 });

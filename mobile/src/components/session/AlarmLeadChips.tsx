@@ -2,7 +2,7 @@ import { useTranslation } from '../../locales';
 import type { AlarmLead } from '../../timers/alarmStore';
 import { formatAlarmLead } from '../../timers/sessionFormat';
 import { formatDuration } from '../../utils/format';
-import { ChipGrid } from './ChipGrid';
+import { ChipGrid } from '../ui';
 
 export const ALARM_LEADS_MIN = [5, 15, 30, 60, 120];
 

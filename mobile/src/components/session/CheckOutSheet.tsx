@@ -1,18 +1,16 @@
 import { useState } from 'react';
 import { Controller, useForm } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
 
 import { checkOut } from '../../api/bookings';
 import { limits } from '../../api/limits';
 import { useBookingWrite } from '../../hooks/useBookings';
 import type { Session } from '../../hooks/useSession';
 import { useTranslation } from '../../locales';
-import { spacing } from '../../theme';
 import { isTimerRunning, type Timer } from '../../timers/timer';
 import { removeTimers } from '../../timers/timerStore';
 import {
-  AppText,
   CheckboxRow,
+  FieldError,
   FormTextField,
   SectionHeading,
   Sheet,
@@ -75,16 +73,12 @@ function CheckOutForm({ session: { booking, phase, timers }, onClose }: CheckOut
       <Controller
         control={control}
         name="rating"
-        rules={{ min: limits.Rating.minimum }}
+        rules={{ min: { value: limits.Rating.minimum, message: t('session.checkOut.ratingRequired') } }}
         render={({ field }) => (
           <RatingInput label={t('session.checkOut.rating')} value={field.value} onChange={field.onChange} />
         )}
       />
-      {formState.errors.rating && (
-        <AppText variant="secondary" color="error" role="alert" style={styles.error}>
-          {t('session.checkOut.ratingRequired')}
-        </AppText>
-      )}
+      <FieldError message={formState.errors.rating?.message} />
       {CHECKBOX_NAMES.map((name, index) => (
         <Controller
           key={name}
@@ -126,5 +120,3 @@ export function CheckOutSheet({ visible, ...formProps }: CheckOutProps & { visib
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({ error: { marginTop: spacing.xxs } });

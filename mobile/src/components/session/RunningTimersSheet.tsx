@@ -1,9 +1,7 @@
-import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useTranslation } from '../../locales';
-import { formatTimerEnd } from '../../timers/sessionFormat';
 import type { Timer } from '../../timers/timer';
-import { Button, ListRow, Sheet, SheetContent } from '../ui';
-import { TimerCountdown, TimerDial } from './TimerIndicators';
+import { Button, Sheet, SheetContent } from '../ui';
+import { TimerRow } from './TimerRow';
 
 type RunningTimersSheetProps = {
   /** The sheet is closed while this is empty. */
@@ -15,7 +13,7 @@ type RunningTimersSheetProps = {
 /** Asks at check-out whether the running timers should stop. */
 export function RunningTimersSheet({ runningTimers, onAnswer, onClose }: RunningTimersSheetProps) {
   const t = useTranslation();
-  const isNarrow = useIsNarrow();
+
   return (
     <Sheet visible={runningTimers.length > 0} onClose={onClose}>
       <SheetContent
@@ -29,14 +27,7 @@ export function RunningTimersSheet({ runningTimers, onAnswer, onClose }: Running
         }
       >
         {runningTimers.map((timer, index) => (
-          <ListRow
-            key={timer.applianceId}
-            divider={index > 0}
-            leading={!isNarrow && <TimerDial timer={timer} />}
-            title={timer.applianceName}
-            subtitle={t('session.timer.doneAt', { time: formatTimerEnd(timer) })}
-            trailing={<TimerCountdown timer={timer} />}
-          />
+          <TimerRow key={timer.applianceId} timer={timer} divider={index > 0} />
         ))}
       </SheetContent>
     </Sheet>

@@ -10,17 +10,18 @@ import {
   type Timer,
 } from '../../timers/timer';
 import { formatDuration } from '../../utils/format';
-import { Button, ListRow } from '../ui';
+import { Button, ListRow, useIsLargeText } from '../ui';
 import { snoozeTimerWithFeedback } from './timerActions';
 import { FinishedMark, TimerCountdown, TimerDial } from './TimerIndicators';
 
-type TimerRowProps = { timer: Timer; divider: boolean; onPress: () => void };
+type TimerRowProps = { timer: Timer; divider: boolean; onPress?: () => void };
 
 /** A running or finished timer. */
 export function TimerRow({ timer, ...rowProps }: TimerRowProps) {
   const t = useTranslation();
   const isRunning = useClockSelector((now) => isTimerRunning(timer, now));
   const isNarrow = useIsNarrow();
+  const isLargeText = useIsLargeText();
   const appliance = timer.applianceName;
   const time = formatTimerEnd(timer);
 
@@ -44,6 +45,7 @@ export function TimerRow({ timer, ...rowProps }: TimerRowProps) {
     );
   }
 
+  const countdown = <TimerCountdown timer={timer} />;
   const overrunMinutes = getOverrunMinutes(getTimerEnd(timer), timer.slotEndsAt);
   return (
     <ListRow
@@ -56,8 +58,9 @@ export function TimerRow({ timer, ...rowProps }: TimerRowProps) {
           : t('session.timer.doneAt', { time })
       }
       subtitleColor={overrunMinutes > 0 ? 'warning' : undefined}
-      trailing={<TimerCountdown timer={timer} />}
-      chevron
+      details={isLargeText && countdown}
+      trailing={!isLargeText && countdown}
+      chevron={rowProps.onPress !== undefined}
     />
   );
 }

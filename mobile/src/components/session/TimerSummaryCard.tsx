@@ -1,12 +1,9 @@
-import { StyleSheet } from 'react-native';
-
 import { useClockSelector } from '../../hooks/useClockSelector';
 import { useTranslation } from '../../locales';
-import { radii, sizes } from '../../theme';
 import { formatTimerEnd } from '../../timers/sessionFormat';
 import { isTimerRunning, type Timer } from '../../timers/timer';
 import { removeTimers } from '../../timers/timerStore';
-import { Icon, Touchable } from '../ui';
+import { RoundButton } from '../ui';
 import { SummaryCard } from './SummaryCard';
 import { FinishedMark, TimerCountdown, TimerDial } from './TimerIndicators';
 
@@ -39,25 +36,14 @@ export function TimerSummaryCard({ timer, namesRoom }: { timer: Timer; namesRoom
       {...cardProps}
       leading={<FinishedMark isInverted />}
       title={t('session.timer.done', { appliance })}
-      action={
-        <Touchable
-          aria-label={t('session.timer.dismissLabel', { appliance })}
+      iconAction={
+        <RoundButton
+          icon="close"
+          plainColor="onPrimary"
+          label={t('session.timer.dismissLabel', { appliance })}
           onPress={() => removeTimers([timer.applianceId])}
-          style={styles.dismiss}
-        >
-          <Icon name="close" color="onPrimary" />
-        </Touchable>
+        />
       }
     />
   );
 }
-
-const styles = StyleSheet.create({
-  dismiss: {
-    width: sizes.touchTarget,
-    height: sizes.touchTarget,
-    borderRadius: radii.round,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
-});

@@ -1,44 +1,54 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 
 import type { Membership } from '../../api/types';
 import { useTranslation } from '../../locales';
-import { ListRow, SectionHeading, SheetRow } from '../ui';
+import { joinLabels } from '../../utils/format';
+import { ListRow, SectionHeading, SheetList, SheetRow } from '../ui';
 import { MembershipDetails } from './MembershipDetails';
 
 /** A manager can have dozens of buildings, which would push Sign out far down. */
-const COLLAPSED_ROW_COUNT = 4;
+const MAX_INLINE_ROW_COUNT = 4;
+
+function MembershipRow({ membership, divider }: { membership: Membership; divider: boolean }) {
+  const t = useTranslation();
+  const { buildingName, role, apartmentLabel } = membership;
+  return (
+    <SheetRow
+      icon="office-building-outline"
+      title={buildingName}
+      subtitle={joinLabels(
+        role === 'manager' && t('common.roles.manager'),
+        apartmentLabel && t('common.apartment', { label: apartmentLabel }),
+      )}
+      divider={divider}
+      renderSheet={(closeSheet) => <MembershipDetails membership={membership} onClose={closeSheet} />}
+    />
+  );
+}
 
 export function BuildingsSection({ memberships }: { memberships: Membership[] }) {
   const t = useTranslation();
   const navigation = useNavigation();
-  const [isExpanded, setExpanded] = useState(false);
-  const shownMemberships = isExpanded ? memberships : memberships.slice(0, COLLAPSED_ROW_COUNT);
-
-  function describeMembership({ role, apartmentLabel }: Membership): string {
-    const apartment = apartmentLabel && t('common.apartment', { label: apartmentLabel });
-    return [role === 'manager' && t('common.roles.manager'), apartment].filter(Boolean).join(', ');
-  }
 
   return (
     <>
       <SectionHeading title={t('settings.buildings.heading')} />
-      {shownMemberships.map((membership, index) => (
-        <SheetRow
-          key={membership.id}
-          icon="office-building-outline"
-          title={membership.buildingName}
-          subtitle={describeMembership(membership)}
-          divider={index > 0}
-          renderSheet={(closeSheet) => <MembershipDetails membership={membership} onClose={closeSheet} />}
-        />
+      {memberships.slice(0, MAX_INLINE_ROW_COUNT).map((membership, index) => (
+        <MembershipRow key={membership.id} membership={membership} divider={index > 0} />
       ))}
-      {shownMemberships.length < memberships.length && (
-        <ListRow
-          icon="chevron-down"
+      {memberships.length > MAX_INLINE_ROW_COUNT && (
+        <SheetRow
+          icon="format-list-bulleted"
           title={t('settings.buildings.showAll', { total: memberships.length })}
           divider
-          onPress={() => setExpanded(true)}
+          renderSheet={() => (
+            <SheetList
+              title={t('settings.buildings.heading')}
+              data={memberships}
+              keyExtractor={({ id }) => id}
+              renderItem={({ item, index }) => <MembershipRow membership={item} divider={index > 0} />}
+            />
+          )}
         />
       )}
       <ListRow

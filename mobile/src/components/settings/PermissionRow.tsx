@@ -1,7 +1,8 @@
 import { useAdapters } from '../../context/AdaptersContext';
 import { useNotificationPermission } from '../../hooks/useNotificationPermission';
 import { useTranslation } from '../../locales';
-import { ListRow, StatusBadge } from '../ui';
+import { joinLabels } from '../../utils/format';
+import { ListRow } from '../ui';
 
 /** Shows whether timers can ring. A tap takes the step that is missing, or opens the system settings. */
 export function PermissionRow() {
@@ -21,8 +22,8 @@ export function PermissionRow() {
       icon={isGranted ? 'bell-outline' : 'bell-off-outline'}
       title={title}
       subtitle={hint}
-      trailing={<StatusBadge label={value} tone={isGranted ? 'primary' : 'warning'} />}
-      accessibilityLabel={[title, value, hint].join(', ')}
+      badges={[{ label: value, tone: isGranted ? 'primary' : 'warning' }]}
+      accessibilityLabel={joinLabels(title, value, hint)}
       divider
       onPress={() => (isGranted ? notifications.openSystemSettings() : requestPermission())}
     />

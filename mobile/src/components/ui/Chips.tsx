@@ -50,31 +50,29 @@ export function Chip({
   );
 }
 
-export type ChipOption<Value> = { value: Value; label: string; accessibilityLabel?: string };
+export type ChipOption<Value> = Pick<ChipProps, 'label' | 'accessibilityLabel' | 'disabled'> & {
+  value: Value;
+};
 
-type ChipGroupProps<Value> = {
+export type ChipGroupProps<Value> = {
   /** Names the choice for screen readers. */
   label: string;
   options: readonly ChipOption<Value>[];
   value: Value | null | undefined;
   onChange: (value: Value) => void;
-  disabled?: boolean;
-  style?: StyleProp<ViewStyle>;
 };
 
 /** A single choice among chips that wrap. */
-export function ChipGroup<Value extends string | number>(props: ChipGroupProps<Value>) {
-  const { label, options, value, onChange, disabled, style } = props;
+export function ChipGroup<Value>(props: ChipGroupProps<Value> & { style?: StyleProp<ViewStyle> }) {
+  const { label, options, value, onChange, style } = props;
   return (
     <View role="radiogroup" aria-label={label} style={[styles.group, style]}>
-      {options.map((option) => (
+      {options.map(({ value: optionValue, ...chipProps }) => (
         <Chip
-          key={option.value}
-          label={option.label}
-          accessibilityLabel={option.accessibilityLabel}
-          selected={option.value === value}
-          disabled={disabled}
-          onPress={() => onChange(option.value)}
+          key={String(optionValue)}
+          {...chipProps}
+          selected={optionValue === value}
+          onPress={() => onChange(optionValue)}
         />
       ))}
     </View>

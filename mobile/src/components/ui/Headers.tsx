@@ -34,7 +34,12 @@ export function TabHeader({ title, overline, selector, action }: TabHeaderProps)
   const texts = (
     <View>
       {overline ? (
-        <AppText variant="secondary" color="onSurfaceVariant" numberOfLines={1}>
+        <AppText
+          variant="secondary"
+          color="onSurfaceVariant"
+          maxFontSizeMultiplier={DISPLAY_MAX_FONT_SCALE}
+          numberOfLines={1}
+        >
           {overline}
         </AppText>
       ) : null}
@@ -83,7 +88,12 @@ export function StackHeader({ title, subtitle, action }: StackHeaderProps) {
           </AppText>
         ) : null}
         {subtitle ? (
-          <AppText variant="secondary" color="onSurfaceVariant" numberOfLines={2}>
+          <AppText
+            variant="secondary"
+            color="onSurfaceVariant"
+            maxFontSizeMultiplier={DISPLAY_MAX_FONT_SCALE}
+            numberOfLines={2}
+          >
             {subtitle}
           </AppText>
         ) : null}

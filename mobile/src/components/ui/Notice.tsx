@@ -1,9 +1,11 @@
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
+import { useTranslation } from '../../locales';
 import { radii, sizes, spacing, tones, useColors, type Tone } from '../../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
+import { useIsLargeText } from './useIsLargeText';
 
 const DEFAULT_ICONS: Record<Tone, IconName> = {
   neutral: 'information-outline',
@@ -18,6 +20,8 @@ type NoticeProps = {
   icon?: IconName;
   /** Makes the whole notice a button, with `label` under the message. */
   action?: { label: string; onPress: () => void };
+  /** Limits the text size of a notice that does not scroll away. */
+  maxFontSizeMultiplier?: number;
   style?: StyleProp<ViewStyle>;
 };
 
@@ -27,16 +31,18 @@ export function Notice({
   tone = 'warning',
   icon = DEFAULT_ICONS[tone],
   action,
+  maxFontSizeMultiplier,
   style,
 }: NoticeProps) {
   const colors = useColors();
+  const isLargeText = useIsLargeText();
   const { foreground, background } = tones[tone];
   const containerStyle = [styles.container, { backgroundColor: colors[background] }, style];
   const content = (
     <View style={styles.content}>
-      <Icon name={icon} size={20} color={foreground} />
+      {!isLargeText && <Icon name={icon} size={20} color={foreground} />}
       <View style={styles.texts}>
-        <AppText variant="secondaryStrong" color={foreground}>
+        <AppText variant="secondaryStrong" color={foreground} maxFontSizeMultiplier={maxFontSizeMultiplier}>
           {message}
         </AppText>
         {action && (
@@ -45,7 +51,7 @@ export function Notice({
           </AppText>
         )}
       </View>
-      {action && <Icon name="chevron-right" size={20} color={foreground} />}
+      {action && !isLargeText && <Icon name="chevron-right" size={20} color={foreground} />}
     </View>
   );
 
@@ -61,6 +67,12 @@ export function Notice({
       {content}
     </View>
   );
+}
+
+/** Stands in for a part of a screen that did not load. */
+export function RetryNotice({ message, onRetry }: { message: string; onRetry: () => Promise<unknown> }) {
+  const t = useTranslation();
+  return <Notice message={message} action={{ label: t('common.retry'), onPress: () => void onRetry() }} />;
 }
 
 const styles = StyleSheet.create({

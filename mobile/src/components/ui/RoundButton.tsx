@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { radii, sizes, useColors } from '../../theme';
+import { radii, sizes, useColors, type ColorToken } from '../../theme';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 
@@ -10,18 +10,24 @@ type RoundButtonProps = {
   label: string;
   onPress: () => void;
   disabled?: boolean;
+  /** Leaves out the circle and draws the icon in this color. */
+  plainColor?: ColorToken;
 };
 
-export function RoundButton({ icon, label, onPress, disabled = false }: RoundButtonProps) {
+export function RoundButton({ icon, label, onPress, disabled = false, plainColor }: RoundButtonProps) {
   const colors = useColors();
   return (
     <Touchable
       onPress={onPress}
       disabled={disabled}
       aria-label={label}
-      style={[styles.button, { backgroundColor: colors.surfaceVariant }, disabled && styles.disabled]}
+      style={[
+        styles.button,
+        !plainColor && { backgroundColor: colors.surfaceVariant },
+        disabled && styles.disabled,
+      ]}
     >
-      <Icon name={icon} size={22} color="onSurface" />
+      <Icon name={icon} size={22} color={plainColor ?? 'onSurface'} />
     </Touchable>
   );
 }

@@ -13,21 +13,24 @@ type WriteButtonProps = Omit<ButtonProps, 'loading'> & {
   write: { isPending: boolean; error: Error | null };
   /** Replaces the general sentence on why the button is disabled offline. */
   offlineReason?: string;
+  /** Keeps the button enabled offline, for the screens before sign-in, where a tap is the only retry. */
+  isEnabledOffline?: boolean;
 };
 
 /** The button of a write to the server: it shows progress and the error, and is disabled offline. */
-export function WriteButton({ write, offlineReason, disabled, ...buttonProps }: WriteButtonProps) {
+export function WriteButton(props: WriteButtonProps) {
+  const { write, offlineReason, isEnabledOffline = false, disabled, ...buttonProps } = props;
   const t = useTranslation();
-  const isOnline = useIsOnline();
+  const canWrite = useIsOnline() || isEnabledOffline;
   return (
     <View style={styles.container}>
-      {isOnline && write.error && <Notice tone="error" message={describeError(write.error)} />}
-      {!isOnline && (
+      {canWrite && write.error && <Notice tone="error" message={describeError(write.error)} />}
+      {!canWrite && (
         <AppText variant="secondary" color="onSurfaceVariant" centered role="alert">
           {offlineReason ?? t('common.offline.writeDisabled')}
         </AppText>
       )}
-      <Button {...buttonProps} loading={write.isPending} disabled={disabled || !isOnline} />
+      <Button {...buttonProps} loading={write.isPending} disabled={disabled || !canWrite} />
     </View>
   );
 }

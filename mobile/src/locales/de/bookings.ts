@@ -1,13 +1,13 @@
 export const bookings = {
   title: 'Reservationen',
   scopes: {
-    upcoming: 'Anstehend',
-    past: 'Vergangen',
+    upcoming: 'Kommende',
+    past: 'Frühere',
   },
   empty: {
     upcomingTitle: 'Nichts reserviert',
     upcomingMessage: 'Wählen Sie im Waschplan eine freie Waschzeit. Sie erscheint dann hier.',
-    pastTitle: 'Noch nichts Vergangenes',
+    pastTitle: 'Noch keine früheren Reservationen',
     pastMessage: 'Hier stehen beendete und stornierte Reservationen.',
     action: 'Waschzeit finden',
   },
@@ -29,8 +29,8 @@ export const bookings = {
     second: 'Sie sind auf Platz 2',
     position: 'Sie sind auf Platz %{position}',
     joined: 'Sie sind auf der Warteliste',
-    notified: 'Wurde frei, jetzt nachsehen',
-    remove: 'Von Warteliste entfernen',
+    notified: 'Frei geworden, jetzt reservieren',
+    remove: 'Warteliste verlassen',
     removeTitle: 'Warteliste verlassen?',
     removeMessage: 'Sie verlieren Ihren Platz für %{slot}.',
     keep: 'Weiter warten',
@@ -51,7 +51,7 @@ export const bookings = {
     explanations: {
       pending: 'Die Verwaltung hat Ihre Anfrage erhalten und teilt Ihnen den Entscheid mit.',
       approved:
-        'Sie wird jede Woche für Sie reserviert. Um eine Woche auszulassen, stornieren Sie jene Reservation.',
+        'Sie wird jede Woche für Sie reserviert. Um eine Woche auszulassen, stornieren Sie nur diese Reservation.',
       rejected: 'Die Verwaltung hat die Anfrage abgelehnt. Sie können eine andere Zeit anfragen.',
       ended: 'Diese Zeit wird nicht mehr für Sie reserviert.',
     },
@@ -63,7 +63,7 @@ export const bookings = {
     end: {
       action: 'Fixe Waschzeit beenden',
       title: 'Fixe Waschzeit beenden?',
-      message: 'Alle anstehenden Reservationen dazu werden storniert und für die Nachbarn frei.',
+      message: 'Alle kommenden Reservationen dazu werden storniert und für die Nachbarn frei.',
     },
     keep: 'Behalten',
   },
@@ -74,10 +74,7 @@ export const bookings = {
     weekday: 'Tag',
     start: 'Beginn',
     duration: 'Dauer',
-    wholeDay: 'Ganzer Tag',
-    customTime: 'Oder eine andere Zeit',
-    from: 'Von',
-    until: 'Bis',
+    customTime: 'Sie können auch eine andere Zeit eingeben.',
     note: 'Bemerkung an die Verwaltung',
     submit: 'Anfrage senden',
     sent: 'Anfrage an die Verwaltung gesendet.',

@@ -11,6 +11,9 @@ export const common = {
   loadFailed: 'Laden fehlgeschlagen',
   decrease: 'Verringern: %{label}',
   increase: 'Erhöhen: %{label}',
+  from: 'Von',
+  until: 'Bis',
+  wholeDay: 'Ganzer Tag',
   today: 'heute',
   tomorrow: 'morgen',
   yesterday: 'gestern',
@@ -61,6 +64,7 @@ export const common = {
     notCached: 'Der Inhalt wird geladen, sobald Sie wieder online sind.',
   },
   validation: {
+    numberRange: 'Geben Sie eine ganze Zahl von %{minimum} bis %{maximum} ein.',
     required: 'Bitte füllen Sie dieses Feld aus.',
     tooLong: 'Verwenden Sie höchstens %{maxLength} Zeichen.',
     time: 'Geben Sie eine Zeit wie 07:30 ein.',

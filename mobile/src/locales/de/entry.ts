@@ -10,7 +10,7 @@ export const entry = {
     description:
       'Wir senden Ihnen einen Code, ein Passwort braucht es nicht. Nachbarn und Verwaltung sehen Ihre Adresse nie.',
     label: 'E-Mail-Adresse',
-    placeholder: 'name@beispiel.ch',
+    placeholder: 'name@example.ch',
     send: 'Code senden',
   },
   code: {

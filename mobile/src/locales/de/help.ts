@@ -17,7 +17,7 @@ export const help = {
       text: 'Die Wäsche braucht oben in der Trommel Platz, um sauber zu werden.',
     },
     spin: {
-      title: 'Vor dem Tumblern gut schleudern',
+      title: 'Vor dem Trocknen gut schleudern',
       text: 'Der Tumbler ist schneller fertig, und in Ihre Waschzeit passt mehr.',
     },
     filter: {
@@ -30,7 +30,7 @@ export const help = {
     },
   },
   support: {
-    title: 'Support fragen',
+    title: 'Dem Support schreiben',
     hint: 'Bei Fragen zur App',
     description: 'Die Antwort geht an %{email}.',
     label: 'Ihre Nachricht',

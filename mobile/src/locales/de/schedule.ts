@@ -9,13 +9,12 @@ export const schedule = {
     tenant:
       '%{managerOrg} hat hier noch keine Waschküche eingerichtet. Danach erscheint der Waschplan von selbst.',
     manager: 'Richten Sie eine Waschküche ein, damit reserviert werden kann.',
-    action: 'Waschküche einrichten',
   },
   noApartment: {
     summary: 'Nur Ansicht, keine Wohnung',
     message:
       'Reservieren kann nur, wer eine Wohnung hat. Wenn Sie hier wohnen, tragen Sie Ihre in der Mitgliederliste ein.',
-    action: 'Liegenschaft verwalten',
+    action: 'Zur Mitgliederliste',
   },
   week: {
     previous: 'Vorherige Woche',
@@ -34,7 +33,7 @@ export const schedule = {
     over: 'Die Waschzeiten dieses Tages sind vorbei. Wählen Sie einen späteren Tag.',
   },
   usage: {
-    one: '%{used} von %{count} Reservation genutzt',
+    one: '%{used} von %{count} Reservation',
     other: '%{used} von %{count} Reservationen',
   },
   kinds: {
@@ -86,7 +85,7 @@ export const schedule = {
   },
   book: {
     confirm: 'Reservieren',
-    confirmStarted: 'Reservieren & einchecken',
+    confirmStarted: 'Reservieren und einchecken',
     usageScope: 'Ihre Wohnung, %{week}',
     deadline: 'Einchecken bis %{time}',
     deadlineHint: 'Danach wird die Waschzeit freigegeben',
@@ -106,11 +105,11 @@ export const schedule = {
   taken: {
     byApartment: 'Belegt von Wohnung %{label}',
     byNeighbour: 'Von Nachbarn belegt',
-    alert: 'Melden, wenn frei',
-    waitlist: 'Auf die Warteliste',
+    alert: 'Benachrichtigen, wenn frei',
+    waitlist: 'Warteliste',
     waitlistHint:
       'Wird die Waschzeit frei, erfahren es die Wartenden der Reihe nach. Reserviert ist damit nichts.',
-    alertSet: 'Sie erhalten eine Meldung, wenn die Waschzeit frei wird.',
+    alertSet: 'Sie werden benachrichtigt, wenn die Waschzeit frei wird.',
     started: 'Diese Waschzeit läuft',
     startedHint: 'Wird sie früher freigegeben, erscheint sie hier als frei.',
   },

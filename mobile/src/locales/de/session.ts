@@ -18,10 +18,10 @@ export const session = {
       'Ihre Waschzeit endete um %{end}. Bitte räumen Sie die Waschküche und checken Sie bis %{closes} aus.',
     reclaimable:
       'Die Waschzeit wurde freigegeben. Solange niemand sie reserviert, können Sie sie zurückholen.',
-    released: 'Die Waschzeit ist nicht mehr verfügbar. Sie zählt nicht zu Ihrem Wochenlimit.',
+    released: 'Die Waschzeit ist nicht mehr verfügbar. Sie zählt nicht zu Ihrer Wochenlimite.',
     checkedOut: 'Danke für Ihre Rückmeldung.',
     autoCompleted: 'Sie wurden automatisch ausgecheckt.',
-    cancelled: 'Diese Reservation wurde storniert. Sie zählt nicht zu Ihrem Wochenlimit.',
+    cancelled: 'Diese Reservation wurde storniert. Sie zählt nicht zu Ihrer Wochenlimite.',
     cancelledByManager: 'Die Verwaltung hat diese Reservation storniert: «%{reason}»',
   },
   history: {
@@ -57,7 +57,7 @@ export const session = {
     },
     runningMessage: 'Was weiterläuft, klingelt auch nach dem Auschecken.',
     stopTimers: 'Stoppen und auschecken',
-    keepTimers: 'Ohne Stopp auschecken',
+    keepTimers: 'Weiterlaufen lassen',
   },
   cancel: {
     action: 'Reservation stornieren',
@@ -75,7 +75,7 @@ export const session = {
     doneSince: 'Seit %{time}',
     doneAt: 'Fertig um %{time}',
     doneAfterSlot: 'Fertig um %{time}, %{overrun} nach Ende Ihrer Waschzeit',
-    overrun: '%{overrun} zu lang',
+    overrun: '%{overrun} nach Ihrer Waschzeit',
     startLabel: '%{appliance} starten, %{minutes} Min.',
     addMinutes: '+%{minutes} Min.',
     addMinutesLabel: '+%{minutes} Min. für %{appliance}',
@@ -91,7 +91,7 @@ export const session = {
     dismiss: 'Wäsche herausgenommen',
     dismissLabel: 'Timer von %{appliance} entfernen',
     fault: {
-      not_working: 'Gemeldet: defekt',
+      not_working: 'Gemeldet: funktioniert nicht',
       leak: 'Gemeldet: undicht',
       door: 'Gemeldet: Tür',
       dirty: 'Gemeldet: verschmutzt',
@@ -104,12 +104,12 @@ export const session = {
     checkInBy: 'Einchecken bis %{time}',
     next: 'Als Nächstes: %{room}',
     overtime: 'Bitte auschecken',
-    reclaimable: 'Noch zurückholbar',
+    reclaimable: 'Sie können sie noch zurückholen',
   },
   alarm: {
     title: 'Wecker',
     defaultTitle: 'Standardwecker',
-    defaultMessage: 'Klingelt auf diesem Handy vor jeder Reservation, auch vor fixen Waschzeiten.',
+    defaultMessage: 'Klingelt auf diesem Telefon vor jeder Reservation, auch vor fixen Waschzeiten.',
     booked: 'Reserviert',
     offer: 'Möchten Sie einen Wecker?',
     question: 'Wie lange vorher?',
@@ -138,7 +138,7 @@ export const session = {
     channels: {
       timers: 'Timer',
       alarms: 'Wecker',
-      bookings: 'Reservationen und Hinweise',
+      bookings: 'Reservationen und Warteliste',
     },
     timerBody: 'Ihre Wäsche ist bereit: %{room}.',
     alarm: {

@@ -9,10 +9,7 @@ export const settings = {
     lead: 'Erinnern',
     leadDescription: 'Wie lange vor jeder Waschzeit?',
   },
-  defaultAlarm: {
-    title: 'Standardwecker',
-    hint: 'Klingelt auf diesem Telefon',
-  },
+  defaultAlarmHint: 'Klingelt auf diesem Telefon',
   permission: {
     title: 'Mitteilungen',
     granted: {
@@ -75,7 +72,7 @@ export const settings = {
       neighbours: 'Nachbarn und Verwaltung sehen',
       management: 'Nur die Verwaltung sieht',
       support: 'Nur der Support sieht',
-      nobody: 'Sonst niemand sieht',
+      nobody: 'Niemand sonst sieht',
     },
     items: {
       slots: {
@@ -91,8 +88,8 @@ export const settings = {
         text: 'Mit Ihrer Wohnung, in jeder Liegenschaft, der Sie beitreten.',
       },
       fixedTimes: {
-        title: 'Anträge auf fixe Waschzeiten',
-        text: 'Die Zeit, Ihre Notiz und der Entscheid.',
+        title: 'Anfragen für fixe Waschzeiten',
+        text: 'Die Zeit, Ihre Bemerkung und der Entscheid.',
       },
       bookings: {
         title: 'Aktuelle Reservationen und Rückmeldungen',
@@ -115,7 +112,7 @@ export const settings = {
         text: 'Sprache, Erinnerungen und die Waschzeiten, auf die Sie warten.',
       },
       access: {
-        title: 'Zugangsdaten',
+        title: 'Daten zum Zugang',
         text: 'Wann Sie sich registriert haben, offene Anmeldungen und verwendete oder erstellte Einladungscodes. Gegen Missbrauch bleiben E-Mail- und IP-Adresse bis zu einem Tag in unlesbarer Form gespeichert.',
       },
       phone: {

@@ -11,6 +11,9 @@ export const common = {
   loadFailed: 'This did not load',
   decrease: 'Decrease: %{label}',
   increase: 'Increase: %{label}',
+  from: 'From',
+  until: 'Until',
+  wholeDay: 'Whole day',
   today: 'today',
   tomorrow: 'tomorrow',
   yesterday: 'yesterday',
@@ -61,6 +64,7 @@ export const common = {
     notCached: 'This loads as soon as you are back online.',
   },
   validation: {
+    numberRange: 'Enter a whole number from %{minimum} to %{maximum}.',
     required: 'Please fill this in.',
     tooLong: 'Use %{maxLength} characters at most.',
     time: 'Enter a time such as 07:30.',

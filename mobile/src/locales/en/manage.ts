@@ -2,7 +2,6 @@ export const manage = {
   name: 'Name',
   reason: 'Reason',
   formerMember: 'Former member',
-  numberRange: 'Enter a whole number from %{minimum} to %{maximum}.',
   archiveTitle: 'Archive %{name}?',
   affectedTitle: {
     one: 'Cancel %{count} booking?',
@@ -80,7 +79,7 @@ export const manage = {
     },
     invitation: {
       title: 'Invitation',
-      hint: 'One code for the whole house',
+      hint: 'One code for the whole building',
       action: 'Invite tenants',
     },
   },
@@ -89,7 +88,6 @@ export const manage = {
     add: 'Add a laundry room',
     new: 'New laundry room',
     create: 'Create laundry room',
-    empty: 'No laundry room yet',
     defaultName: 'Laundry room',
     settings: 'Hours and rules',
     openWeekdays: 'Open on',
@@ -102,7 +100,7 @@ export const manage = {
       other: '%{count} slots a day',
     },
     slotsPerWeek: '%{slotCount} a week',
-    unused: '%{duration} before closing is too short for a slot and stays unused.',
+    unused: 'The last %{duration} before closing is too short for a slot and stays unused.',
     misfitBookings: {
       one: '%{count} booking no longer fits these slots. It stays, and the slots it overlaps show as taken.',
       other:
@@ -208,11 +206,11 @@ export const manage = {
     effects: {
       bookings: {
         title: 'Bookings are cancelled',
-        detail: 'A running session ends, and waiting neighbours are told.',
+        detail: 'A running slot ends, and waiting neighbours are told.',
       },
       fixedTimes: {
         title: 'Fixed times end',
-        detail: 'Their alerts for free slots are deleted too.',
+        detail: 'They also leave every waitlist.',
       },
       invitations: {
         title: 'Codes are revoked',
@@ -233,9 +231,7 @@ export const manage = {
     rejectTitle: 'Reject this request?',
     rejectMessage: '%{apartment} is told, and can ask for another time.',
     rejectedToast: 'Request rejected',
-    end: 'End fixed time',
     endShort: 'End',
-    endTitle: 'End this fixed time?',
     endMessage: 'Its upcoming bookings are cancelled, and %{apartment} is told.',
     endedToast: 'Fixed time ended',
     conflicts: {
@@ -249,7 +245,6 @@ export const manage = {
       fixed_time: 'fixed time',
       weekly_limit: 'over its weekly limit',
     },
-    cancelShort: 'Cancel',
     viewBookings: 'View',
     cancellationReason: 'This time is becoming a neighbour’s fixed time.',
   },
@@ -285,8 +280,6 @@ export const manage = {
     emptyHint: 'Your tenants’ bookings appear here, and you can cancel one with a reason.',
     fixed: 'Fixed',
     checkedIn: 'Checked in',
-    cancelTitle: 'Cancel this booking?',
-    cancel: 'Cancel booking',
     reasonHint: 'The tenant is sent this reason.',
     cancelled: 'Booking cancelled. The tenant is told.',
   },
@@ -303,11 +296,8 @@ export const manage = {
     dayRequired: 'Choose a day in the calendar.',
     previousMonth: 'Previous month',
     nextMonth: 'Next month',
-    wholeDay: 'Whole day',
     wholeDays: 'Whole days',
     allDay: 'all day',
-    from: 'From',
-    until: 'Until',
     fromFirstDay: 'On the first day from',
     untilLastDay: 'On the last day until',
     cancels: 'These times are booked. The tenants are sent your reason.',

@@ -8,12 +8,11 @@ export const schedule = {
     title: 'No laundry room yet',
     tenant: '%{managerOrg} has not set up a room here yet. The schedule appears as soon as there is one.',
     manager: 'Set up a room, and tenants can start booking.',
-    action: 'Set up a room',
   },
   noApartment: {
     summary: 'View only, no apartment here',
     message: 'Only members with an apartment can book. If you live here, add yours in the list of members.',
-    action: 'Manage this building',
+    action: 'Open the list of members',
   },
   week: {
     previous: 'Previous week',

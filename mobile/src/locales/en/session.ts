@@ -53,7 +53,7 @@ export const session = {
       one: 'A timer is still running',
       other: '%{count} timers are still running',
     },
-    runningMessage: 'Timers that you keep will ring as planned.',
+    runningMessage: 'A timer that keeps running still rings after you check out.',
     stopTimers: 'Stop and check out',
     keepTimers: 'Keep running and check out',
   },
@@ -67,7 +67,7 @@ export const session = {
   timer: {
     heading: 'Timers',
     ready: 'Ready',
-    noAppliances: 'The management has not listed any machines for this room yet.',
+    noAppliances: 'The management has not listed any appliances for this room yet.',
     done: '%{appliance} is done',
     doneSince: 'Since %{time}',
     doneAt: 'Done at %{time}',

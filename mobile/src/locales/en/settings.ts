@@ -5,14 +5,11 @@ export const settings = {
   reminders: {
     heading: 'Reminders and alarms',
     title: 'Reminders',
-    delivery: 'By email, and in the app while it is open. Slot alerts arrive the same way.',
+    delivery: 'By email, and in the app while it is open. Waitlist alerts arrive the same way.',
     lead: 'Remind me',
     leadDescription: 'How long before each of your slots?',
   },
-  defaultAlarm: {
-    title: 'Default alarm',
-    hint: 'Rings on this phone',
-  },
+  defaultAlarmHint: 'Rings on this phone',
   permission: {
     title: 'Notifications',
     granted: {
@@ -73,7 +70,7 @@ export const settings = {
       'This is everything that Oblo keeps about you, and who sees it besides you and whoever runs the server. There are no ads and no tracking.',
     audiences: {
       neighbours: 'Neighbours and management see',
-      management: 'Only management sees',
+      management: 'Only the management sees',
       support: 'Only support sees',
       nobody: 'Nobody else sees',
     },
@@ -111,7 +108,7 @@ export const settings = {
         text: 'For signing in, reminders and alerts. A notification is kept only until it is sent.',
       },
       preferences: {
-        title: 'Settings and slot alerts',
+        title: 'Settings and waitlists',
         text: 'Language, reminders and the slots that you are waiting for.',
       },
       access: {

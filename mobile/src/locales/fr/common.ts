@@ -11,6 +11,9 @@ export const common = {
   loadFailed: 'Le chargement a échoué',
   decrease: 'Diminuer : %{label}',
   increase: 'Augmenter : %{label}',
+  from: 'De',
+  until: 'À',
+  wholeDay: 'Toute la journée',
   today: 'aujourd’hui',
   tomorrow: 'demain',
   yesterday: 'hier',
@@ -61,6 +64,7 @@ export const common = {
     notCached: 'Le contenu s’affichera dès que vous serez de nouveau en ligne.',
   },
   validation: {
+    numberRange: 'Saisissez un nombre entier de %{minimum} à %{maximum}.',
     required: 'Veuillez remplir ce champ.',
     tooLong: 'Utilisez %{maxLength} caractères au plus.',
     time: 'Saisissez une heure, par exemple 07:30.',

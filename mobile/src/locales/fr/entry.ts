@@ -10,7 +10,7 @@ export const entry = {
     description:
       'Nous vous envoyons un code, sans mot de passe. Ni vos voisins ni la gérance ne voient votre adresse.',
     label: 'Adresse e-mail',
-    placeholder: 'nom@exemple.ch',
+    placeholder: 'nom@example.ch',
     send: 'Envoyer le code',
   },
   code: {

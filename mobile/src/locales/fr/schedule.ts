@@ -9,13 +9,12 @@ export const schedule = {
     tenant:
       '%{managerOrg} n’a pas encore créé de buanderie ici. Le planning s’affichera dès qu’il y en aura une.',
     manager: 'Créez une buanderie pour ouvrir les réservations.',
-    action: 'Créer une buanderie',
   },
   noApartment: {
     summary: 'Lecture seule, sans appartement',
     message:
       'Il faut un appartement pour réserver. Si vous habitez ici, ajoutez le vôtre dans la liste des membres.',
-    action: 'Gérer cet immeuble',
+    action: 'Voir les membres',
   },
   week: {
     previous: 'Semaine précédente',
@@ -34,8 +33,8 @@ export const schedule = {
     over: 'Les créneaux de ce jour sont passés. Choisissez un autre jour.',
   },
   usage: {
-    one: '%{used} sur %{count} réservation',
-    other: '%{used} sur %{count} réservations',
+    one: 'Réservation : %{used} sur %{count}',
+    other: 'Réservations : %{used} sur %{count}',
   },
   kinds: {
     free: 'Libre',
@@ -94,7 +93,7 @@ export const schedule = {
     startedHint: 'L’enregistrement est immédiat',
   },
   limit: {
-    title: 'Limite de la semaine atteinte',
+    title: 'Limite hebdomadaire atteinte',
     message: {
       one: 'Chaque appartement a droit ici à %{count} réservation par semaine, pour que chacun ait son tour. Annulez la vôtre ou changez de semaine.',
       other:

@@ -6,7 +6,7 @@ export const session = {
     untilCheckInCloses: 'pour s’enregistrer',
     untilEnd: 'avant la fin',
     overtime: 'de dépassement',
-    no_show: 'Arrivée manquée',
+    no_show: 'Arrivée non enregistrée',
     completed: 'Terminé',
     cancelled: 'Annulée',
   },
@@ -112,7 +112,7 @@ export const session = {
     booked: 'Réservé',
     offer: 'Souhaitez-vous une alarme ?',
     question: 'Combien de temps avant ?',
-    tooLate: 'Votre créneau commence trop tôt pour une alarme.',
+    tooLate: 'Votre créneau commence dans trop peu de temps pour une alarme.',
     off: 'Aucune',
     lead: '%{lead} avant',
     ringsAt: 'Sonne à %{time}',
@@ -123,7 +123,7 @@ export const session = {
     set: 'Régler l’alarme',
   },
   permission: {
-    title: 'Sachez quand votre linge est prêt',
+    title: 'Une sonnerie quand le linge est prêt',
     reason:
       'Oblo a besoin des notifications pour faire sonner vos minuteurs et alarmes quand l’app est fermée.',
     continue: 'Continuer',

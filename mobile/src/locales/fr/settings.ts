@@ -9,10 +9,7 @@ export const settings = {
     lead: 'Me rappeler',
     leadDescription: 'Combien de temps avant chaque créneau ?',
   },
-  defaultAlarm: {
-    title: 'Alarme par défaut',
-    hint: 'Sonne sur ce téléphone',
-  },
+  defaultAlarmHint: 'Sonne sur ce téléphone',
   permission: {
     title: 'Notifications',
     granted: {
@@ -41,7 +38,7 @@ export const settings = {
     join: 'Rejoindre un autre immeuble',
     apartmentHint: 'Votre gérance peut le corriger',
     role: 'Rôle',
-    showAll: 'Afficher les %{total}',
+    showAll: 'Tout afficher (%{total})',
   },
   leave: {
     action: 'Quitter l’immeuble',

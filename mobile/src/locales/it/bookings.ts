@@ -1,7 +1,7 @@
 export const bookings = {
   title: 'Prenotazioni',
   scopes: {
-    upcoming: 'In arrivo',
+    upcoming: 'Prossime',
     past: 'Passate',
   },
   empty: {
@@ -29,10 +29,10 @@ export const bookings = {
     second: 'È in 2ª posizione',
     position: 'È in %{position}ª posizione',
     joined: 'È in lista d’attesa',
-    notified: 'Si è liberato, da verificare',
+    notified: 'Si è liberato, tocchi per prenotare',
     remove: 'Rimuovi l’avviso',
     removeTitle: 'Lasciare la lista d’attesa?',
-    removeMessage: 'Perde il suo posto per %{slot}.',
+    removeMessage: 'Perde il Suo posto per %{slot}.',
     keep: 'Resta in attesa',
   },
   fixed: {
@@ -41,7 +41,7 @@ export const bookings = {
     request: 'Richiedi un turno fisso',
     requestHint: 'Prenotato ogni settimana alla stessa ora',
     next: 'Prossimo: %{date}',
-    note: 'La sua nota',
+    note: 'La Sua nota',
     statuses: {
       pending: 'In attesa',
       approved: 'Approvato',
@@ -49,10 +49,10 @@ export const bookings = {
       ended: 'Concluso',
     },
     explanations: {
-      pending: 'L’amministrazione ha ricevuto la richiesta e le comunicherà la decisione.',
-      approved: 'Viene prenotato per lei ogni settimana. Per saltarne una, annulli quella prenotazione.',
+      pending: 'L’amministrazione ha ricevuto la richiesta e Le comunicherà la decisione.',
+      approved: 'Viene prenotato per Lei ogni settimana. Per saltarne una, annulli quella prenotazione.',
       rejected: 'L’amministrazione ha rifiutato la richiesta. Può chiedere un altro orario.',
-      ended: 'Questo turno non viene più prenotato per lei.',
+      ended: 'Questo turno non viene più prenotato per Lei.',
     },
     withdraw: {
       action: 'Ritira la richiesta',
@@ -62,7 +62,7 @@ export const bookings = {
     end: {
       action: 'Termina il turno fisso',
       title: 'Terminare il turno fisso?',
-      message: 'Tutte le sue prenotazioni future vengono annullate e liberate per i vicini.',
+      message: 'Tutte le relative prenotazioni future vengono annullate e liberate per i vicini.',
     },
     keep: 'Mantieni',
   },
@@ -73,10 +73,7 @@ export const bookings = {
     weekday: 'Giorno',
     start: 'Inizio',
     duration: 'Durata',
-    wholeDay: 'Tutto il giorno',
-    customTime: 'Oppure un altro orario',
-    from: 'Dalle',
-    until: 'Alle',
+    customTime: 'Può anche inserire un altro orario.',
     note: 'Nota per l’amministrazione',
     submit: 'Invia la richiesta',
     sent: 'Richiesta inviata all’amministrazione.',

@@ -11,6 +11,9 @@ export const common = {
   loadFailed: 'Caricamento non riuscito',
   decrease: 'Diminuisci: %{label}',
   increase: 'Aumenta: %{label}',
+  from: 'Dalle',
+  until: 'Alle',
+  wholeDay: 'Tutto il giorno',
   today: 'oggi',
   tomorrow: 'domani',
   yesterday: 'ieri',
@@ -33,7 +36,7 @@ export const common = {
   faultCategories: {
     not_working: 'Non funziona',
     leak: 'Perdita',
-    door: 'Sportello',
+    door: 'Porta',
     dirty: 'Sporco',
     other: 'Altro',
   },
@@ -61,6 +64,7 @@ export const common = {
     notCached: 'Il contenuto apparirà appena sarà di nuovo online.',
   },
   validation: {
+    numberRange: 'Inserisca un numero intero da %{minimum} a %{maximum}.',
     required: 'Compili questo campo.',
     tooLong: 'Usi al massimo %{maxLength} caratteri.',
     time: 'Inserisca un orario come 07:30.',

@@ -10,7 +10,7 @@ export const entry = {
     description:
       'Le inviamo un codice, senza password. Vicini e amministrazione non vedono mai il Suo indirizzo.',
     label: 'Indirizzo e-mail',
-    placeholder: 'nome@esempio.ch',
+    placeholder: 'nome@example.ch',
     send: 'Invia il codice',
   },
   code: {

@@ -34,7 +34,7 @@ export const help = {
     hint: 'Per domande sull’app',
     description: 'La risposta arriverà a %{email}.',
     label: 'Il Suo messaggio',
-    placeholder: 'Come possiamo aiutarla?',
+    placeholder: 'Come possiamo aiutarLa?',
     send: 'Invia il messaggio',
     sentTitle: 'Messaggio inviato',
     sentMessage: 'Grazie. Il supporto risponderà per e-mail a %{email}.',

@@ -43,7 +43,7 @@ export const problems = {
   inlineCategories: {
     not_working: 'non funziona',
     leak: 'perdita',
-    door: 'sportello',
+    door: 'porta',
     dirty: 'sporco',
     other: 'altro problema',
   },

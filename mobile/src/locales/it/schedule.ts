@@ -8,12 +8,11 @@ export const schedule = {
     title: 'Ancora nessuna lavanderia',
     tenant: '%{managerOrg} non ha ancora creato una lavanderia. Il piano apparirà appena ce ne sarà una.',
     manager: 'Crei una lavanderia per aprire le prenotazioni.',
-    action: 'Crea una lavanderia',
   },
   noApartment: {
-    summary: 'Solo lettura, senza appartamento',
-    message: 'Per prenotare serve un appartamento. Se abita qui, aggiunga il suo nell’elenco dei membri.',
-    action: 'Gestisci lo stabile',
+    summary: 'Sola lettura, senza appartamento',
+    message: 'Per prenotare serve un appartamento. Se abita qui, aggiunga il Suo nell’elenco dei membri.',
+    action: 'Vai all’elenco dei membri',
   },
   week: {
     previous: 'Settimana precedente',
@@ -21,7 +20,7 @@ export const schedule = {
     days: 'Giorni della settimana',
     range: '%{firstDay}–%{lastDate}',
     shortDate: '%{day} %{month}',
-    horizon: 'Può prenotare con %{days} di anticipo, per ora fino a %{date}.',
+    horizon: 'Può prenotare con %{days} di anticipo, ultimo giorno: %{date}.',
   },
   day: {
     freeCount: {
@@ -32,8 +31,8 @@ export const schedule = {
     over: 'I turni di questo giorno sono passati. Scelga un altro giorno.',
   },
   usage: {
-    one: '%{used} su %{count} prenotazione',
-    other: '%{used} su %{count} prenotazioni',
+    one: 'Prenotazione: %{used} su %{count}',
+    other: 'Prenotazioni: %{used} su %{count}',
   },
   kinds: {
     free: 'Libero',
@@ -53,7 +52,7 @@ export const schedule = {
     appliance: {
       not_working: '%{name} non funziona',
       leak: '%{name} perde acqua',
-      door: '%{name} ha un problema allo sportello',
+      door: '%{name} ha un problema alla porta',
       dirty: '%{name} è da pulire',
       other: '%{name} ha un problema segnalato',
     },
@@ -85,7 +84,7 @@ export const schedule = {
   book: {
     confirm: 'Prenota questo turno',
     confirmStarted: 'Prenota e fai il check-in',
-    usageScope: 'Il suo appartamento, %{week}',
+    usageScope: 'Il Suo appartamento, %{week}',
     deadline: 'Check-in entro le %{time}',
     deadlineHint: 'Poi il turno viene liberato',
     started: 'Ancora %{duration}',
@@ -94,18 +93,18 @@ export const schedule = {
   limit: {
     title: 'Limite settimanale raggiunto',
     message: {
-      one: 'Ogni appartamento ha qui %{count} prenotazione a settimana, così c’è posto per tutti. Annulli la sua o scelga un’altra settimana.',
+      one: 'Ogni appartamento ha qui %{count} prenotazione a settimana, così c’è posto per tutti. Annulli la Sua o scelga un’altra settimana.',
       other:
         'Ogni appartamento ha qui %{count} prenotazioni a settimana, così c’è posto per tutti. Ne annulli una o scelga un’altra settimana.',
     },
-    flatmate: 'Prenotato da qualcuno del suo appartamento',
-    nextWeek: 'Mostra la settimana successiva',
+    flatmate: 'Prenotato da qualcuno del Suo appartamento',
+    nextWeek: 'Settimana successiva',
   },
   taken: {
     byApartment: 'Occupato dall’appartamento %{label}',
     byNeighbour: 'Occupato da un vicino',
     alert: 'Avvisami se si libera',
-    waitlist: 'Entri in lista d’attesa',
+    waitlist: 'Lista d’attesa',
     waitlistHint:
       'Se il turno si libera, chi è in attesa viene avvisato in ordine. L’avviso non prenota nulla.',
     alertSet: 'Riceverà un avviso se il turno si libera.',
@@ -115,8 +114,8 @@ export const schedule = {
   unavailable: {
     blocked: 'Bloccato dall’amministrazione',
     opensOn: 'Prenotabile da %{date}.',
-    mine: 'Questo turno è suo',
-    fixedHint: 'Il suo turno fisso verrà prenotato appena si apre questo giorno.',
+    mine: 'Questo turno è Suo',
+    fixedHint: 'Il Suo turno fisso verrà prenotato appena si apre questo giorno.',
     openBooking: 'Apri la prenotazione',
   },
 };

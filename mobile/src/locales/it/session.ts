@@ -2,7 +2,7 @@ export const session = {
   title: 'La mia prenotazione',
   backToSchedule: 'Torna al piano di lavaggio',
   dial: {
-    untilStart: 'al suo turno',
+    untilStart: 'all’inizio del turno',
     untilCheckInCloses: 'per il check-in',
     untilEnd: 'alla fine del turno',
     overtime: 'oltre il turno',
@@ -15,12 +15,12 @@ export const session = {
     checkInOpen: 'Faccia il check-in entro le %{closes}, altrimenti il turno si libera',
     notCheckedIn: 'Non ha ancora fatto il check-in. Cerchi campo e lo faccia entro le %{closes}.',
     overtime:
-      'Il suo turno è finito alle %{end}. Liberi la lavanderia e faccia il check-out entro le %{closes}.',
+      'Il Suo turno è finito alle %{end}. Liberi la lavanderia e faccia il check-out entro le %{closes}.',
     reclaimable: 'Il turno è stato liberato. Finché nessuno lo prenota, può riprenderlo.',
-    released: 'Il turno non è più disponibile. Non conta per il suo limite settimanale.',
-    checkedOut: 'Grazie per il suo riscontro.',
+    released: 'Il turno non è più disponibile. Non conta per il Suo limite settimanale.',
+    checkedOut: 'Grazie per la Sua valutazione.',
     autoCompleted: 'Il check-out è avvenuto automaticamente.',
-    cancelled: 'Questa prenotazione è stata annullata. Non conta per il suo limite settimanale.',
+    cancelled: 'Questa prenotazione è stata annullata. Non conta per il Suo limite settimanale.',
     cancelledByManager: 'L’amministrazione ha annullato questa prenotazione: «%{reason}»',
   },
   history: {
@@ -39,8 +39,8 @@ export const session = {
     action: 'Check-out',
     title: 'Check-out',
     offline: 'Il check-out è possibile solo online',
-    releasesSlot: 'Il resto del suo turno si libera per i vicini.',
-    feedbackRecipient: 'Le sue risposte vanno all’amministrazione.',
+    releasesSlot: 'Il resto del Suo turno si libera per i vicini.',
+    feedbackRecipient: 'Le Sue risposte vanno all’amministrazione.',
     rating: 'Quanto era pulita la lavanderia?',
     stars: {
       one: '%{count} stella',
@@ -61,14 +61,14 @@ export const session = {
   cancel: {
     action: 'Annulla la prenotazione',
     title: 'Annullare la prenotazione?',
-    message: 'Il turno si libera per i suoi vicini.',
+    message: 'Il turno si libera per i Suoi vicini.',
     fixedMessage:
-      'Il turno si libera per i suoi vicini. Nelle altre settimane il suo turno fisso resta valido.',
+      'Il turno si libera per i Suoi vicini. Nelle altre settimane il Suo turno fisso resta valido.',
     keep: 'Mantieni la prenotazione',
   },
   timer: {
     heading: 'Timer',
-    ready: 'Timer pronto',
+    ready: 'Disponibile',
     noAppliances: 'L’amministrazione non ha ancora inserito apparecchi per questa lavanderia.',
     done: '%{appliance} ha finito',
     doneSince: 'Dalle %{time}',
@@ -92,7 +92,7 @@ export const session = {
     fault: {
       not_working: 'Segnalato: non funziona',
       leak: 'Segnalato: perdita',
-      door: 'Segnalato: sportello',
+      door: 'Segnalato: porta',
       dirty: 'Segnalato: sporco',
       other: 'Guasto segnalato',
     },
@@ -112,7 +112,7 @@ export const session = {
     booked: 'Prenotato',
     offer: 'Desidera una sveglia?',
     question: 'Quanto tempo prima?',
-    tooLate: 'Il suo turno inizia troppo presto per una sveglia.',
+    tooLate: 'Il Suo turno inizia troppo presto per una sveglia.',
     off: 'Nessuna',
     lead: '%{lead} prima',
     ringsAt: 'Suona alle %{time}',
@@ -123,7 +123,7 @@ export const session = {
     set: 'Imposta la sveglia',
   },
   permission: {
-    title: 'Sappia quando il bucato è pronto',
+    title: 'Un avviso quando il bucato è pronto',
     reason: 'Oblo ha bisogno delle notifiche per far suonare timer e sveglie quando l’app è chiusa.',
     continue: 'Continua',
     later: 'Non ora',
@@ -139,7 +139,7 @@ export const session = {
       alarms: 'Sveglie',
       bookings: 'Prenotazioni e avvisi',
     },
-    timerBody: 'Il suo bucato è pronto: %{room}.',
+    timerBody: 'Il Suo bucato è pronto: %{room}.',
     alarm: {
       title: 'Bucato tra %{lead}',
       body: '%{room}, %{start}–%{end}. Faccia il check-in entro le %{deadline}.',
@@ -153,11 +153,11 @@ export const session = {
       body: '%{room}: alle %{deadline} il turno si libera per i vicini.',
     },
     slotEnding: {
-      title: 'Il suo turno finisce tra %{minutes} min',
-      body: '%{room} è sua fino alle %{end}.',
+      title: 'Il Suo turno finisce tra %{minutes} min',
+      body: '%{room} è Sua fino alle %{end}.',
     },
     slotEnded: {
-      title: 'Il suo turno è finito',
+      title: 'Il Suo turno è finito',
       body: '%{room}: svuoti le macchine e faccia il check-out.',
     },
   },

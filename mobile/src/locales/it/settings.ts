@@ -9,10 +9,7 @@ export const settings = {
     lead: 'Ricordami',
     leadDescription: 'Quanto tempo prima di ogni turno?',
   },
-  defaultAlarm: {
-    title: 'Sveglia predefinita',
-    hint: 'Suona su questo telefono',
-  },
+  defaultAlarmHint: 'Suona su questo telefono',
   permission: {
     title: 'Notifiche',
     granted: {
@@ -41,7 +38,7 @@ export const settings = {
     join: 'Entra in un altro stabile',
     apartmentHint: 'L’amministrazione può correggerlo',
     role: 'Ruolo',
-    showAll: 'Mostra tutti e %{total}',
+    showAll: 'Mostra tutti (%{total})',
   },
   leave: {
     action: 'Lascia lo stabile',
@@ -104,7 +101,7 @@ export const settings = {
       },
       support: {
         title: 'Messaggi al supporto',
-        text: 'Sono inviati per e-mail con nome, lingua e indirizzo, per poterle rispondere.',
+        text: 'Sono inviati per e-mail con nome, lingua e indirizzo, per poterLe rispondere.',
       },
       email: {
         title: 'Indirizzo e-mail',

@@ -160,7 +160,7 @@ describe('fixed times', () => {
   test.each([
     [{ status: 'pending' }, 'Pending'],
     [{ status: 'approved', nextDate: '2027-01-12' }, 'Next: 12 January, Approved'],
-    [{ status: 'rejected' }, 'Declined'],
+    [{ status: 'rejected' }, 'Rejected'],
   ] as const)('a row shows %j', async (overrides, expectedText) => {
     await renderBookings([], { 'GET /fixed-requests': { items: [buildFixedRequest(overrides)] } });
 

@@ -2,8 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import { CodeField } from '../../components/entry/CodeField';
 import { EntryStep } from '../../components/entry/EntryStep';
-import { SignInButton } from '../../components/entry/SignInButton';
-import { Button, Notice } from '../../components/ui';
+import { Button, Notice, WriteButton } from '../../components/ui';
 import { useSignInCode } from '../../hooks/useSignIn';
 import { useTranslation } from '../../locales';
 import type { RootScreenProps } from '../../navigation/routes';
@@ -19,11 +18,11 @@ export function SignInCodeScreen({ route }: RootScreenProps<'SignInCode'>) {
       title={t('entry.code.title')}
       description={t('entry.code.description', { email })}
       footer={
-        <SignInButton
+        <WriteButton
+          isEnabledOffline
           label={t('entry.signIn')}
           onPress={signIn.submitCode}
-          isPending={signIn.isVerifying}
-          error={signIn.requestError}
+          write={{ isPending: signIn.isVerifying, error: signIn.requestError }}
         />
       }
     >

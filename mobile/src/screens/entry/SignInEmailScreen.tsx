@@ -3,8 +3,7 @@ import { useForm } from 'react-hook-form';
 import { hasErrorCode } from '../../api/apiError';
 import { limits } from '../../api/limits';
 import { EntryStep } from '../../components/entry/EntryStep';
-import { SignInButton } from '../../components/entry/SignInButton';
-import { FormTextField } from '../../components/ui';
+import { FormTextField, WriteButton } from '../../components/ui';
 import { useSignInCodeRequest } from '../../hooks/useSignIn';
 import { useTranslation } from '../../locales';
 import type { RootScreenProps } from '../../navigation/routes';
@@ -29,11 +28,11 @@ export function SignInEmailScreen({ navigation }: RootScreenProps<'SignInEmail'>
       title={t('entry.email.title')}
       description={t('entry.email.description')}
       footer={
-        <SignInButton
+        <WriteButton
+          isEnabledOffline
           label={t('entry.email.send')}
           onPress={submitForm}
-          isPending={request.isPending}
-          error={hasErrorCode(request.error, 'invalid_email') ? null : request.error}
+          write={{ ...request, error: hasErrorCode(request.error, 'invalid_email') ? null : request.error }}
         />
       }
     >

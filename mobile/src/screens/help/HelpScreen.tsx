@@ -7,7 +7,6 @@ import { ReportProblemRow } from '../../components/help/ReportProblemRow';
 import { SupportForm } from '../../components/help/SupportForm';
 import {
   EmptyState,
-  IconAvatar,
   ListRow,
   QueryContent,
   Screen,
@@ -35,7 +34,8 @@ export function HelpScreen() {
       {!isSearching && (
         <>
           <ListRow
-            leading={<IconAvatar icon="message-text-outline" tone="primary" />}
+            icon="message-text-outline"
+            avatarTone="primary"
             title={t('help.support.title')}
             subtitle={t('help.support.hint')}
             chevron

@@ -2,7 +2,6 @@ import { useState } from 'react';
 
 import { deleteBlock } from '../../api/blocks';
 import type { Schema } from '../../api/types';
-import { TextPanel } from '../../components/manage/TextPanel';
 import type { ManageScreenProps } from '../../components/manage/withManagerMembership';
 import {
   Button,
@@ -13,12 +12,13 @@ import {
   ListScreen,
   RoundButton,
   StackHeader,
+  TextPanel,
 } from '../../components/ui';
 import { useBlocks } from '../../hooks/useManageQueries';
 import { useManageWrite } from '../../hooks/useManageWrite';
 import { useTranslation } from '../../locales';
-import { joinLabels } from '../../schedule/labels';
 import { formatPeriod } from '../../utils/blockPeriod';
+import { joinLabels } from '../../utils/format';
 
 export function BlocksScreen({ navigation, route, membership }: ManageScreenProps<'ManageBlocks'>) {
   const t = useTranslation();
@@ -38,7 +38,7 @@ export function BlocksScreen({ navigation, route, membership }: ManageScreenProp
             leading={<DateTile date={item.date} caption="monthShort" />}
             title={item.reason}
             subtitle={describeBlock(item)}
-            action={
+            iconAction={
               <RoundButton
                 icon="trash-can-outline"
                 label={joinLabels(t('manage.blocks.remove'), formatPeriod(item))}

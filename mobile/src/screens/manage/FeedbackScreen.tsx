@@ -4,7 +4,7 @@ import type { ManageScreenProps } from '../../components/manage/withManagerMembe
 import { EmptyState, ListScreen, StackHeader } from '../../components/ui';
 import { useBuildingFeedback } from '../../hooks/useManageQueries';
 import { useTranslation } from '../../locales';
-import { joinLabels } from '../../schedule/labels';
+import { joinLabels } from '../../utils/format';
 import { formatApartment, formatPastDate } from '../../utils/manageText';
 
 export function FeedbackScreen({ membership }: ManageScreenProps<'ManageFeedback'>) {

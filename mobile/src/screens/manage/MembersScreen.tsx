@@ -3,10 +3,10 @@ import { useState } from 'react';
 import type { Schema } from '../../api/types';
 import { MemberForm } from '../../components/manage/members/MemberForm';
 import type { ManageScreenProps } from '../../components/manage/withManagerMembership';
-import { EmptyState, IconAvatar, ListRow, ListScreen, Sheet, StackHeader } from '../../components/ui';
+import { EmptyState, ListRow, ListScreen, Sheet, StackHeader } from '../../components/ui';
 import { useMembers } from '../../hooks/useManageQueries';
 import { useTranslation } from '../../locales';
-import { joinLabels } from '../../schedule/labels';
+import { joinLabels } from '../../utils/format';
 import { formatApartment, formatMemberName } from '../../utils/manageText';
 
 export function MembersScreen({ navigation, membership }: ManageScreenProps<'ManageMembers'>) {
@@ -38,12 +38,8 @@ export function MembersScreen({ navigation, membership }: ManageScreenProps<'Man
           const isManager = item.role === 'manager';
           return (
             <ListRow
-              leading={
-                <IconAvatar
-                  icon={isManager ? 'shield-account-outline' : 'account-outline'}
-                  tone={isManager ? 'primary' : 'neutral'}
-                />
-              }
+              icon={isManager ? 'shield-account-outline' : 'account-outline'}
+              avatarTone={isManager ? 'primary' : 'neutral'}
               title={formatMemberName(item)}
               subtitle={joinLabels(
                 isManager && t('common.roles.manager'),

@@ -26,7 +26,7 @@ export function NewBlockScreen({ navigation, route, membership }: ManageScreenPr
         {() => (
           <EmptyState
             icon="door"
-            title={t('manage.rooms.empty')}
+            title={t('schedule.noRoom.title')}
             message={t('manage.blocks.roomRequired')}
             action={{
               label: t('manage.rooms.add'),

@@ -3,20 +3,11 @@ import { useState } from 'react';
 import type { Schema } from '../../api/types';
 import { RequestDetails } from '../../components/manage/requests/RequestDetails';
 import type { ManageScreenProps } from '../../components/manage/withManagerMembership';
-import {
-  EmptyState,
-  IconAvatar,
-  ListRow,
-  ListScreen,
-  SectionHeading,
-  Sheet,
-  StackHeader,
-} from '../../components/ui';
+import { EmptyState, ListRow, ListScreen, SectionHeading, Sheet, StackHeader } from '../../components/ui';
 import { useBuildingFixedRequests } from '../../hooks/useManageQueries';
 import { useTranslation } from '../../locales';
-import { joinLabels } from '../../schedule/labels';
 import { spacing } from '../../theme';
-import { capitalize, formatTimeRange, formatWeekday } from '../../utils/format';
+import { capitalize, formatTimeRange, formatWeekday, joinLabels } from '../../utils/format';
 import { formatApartment } from '../../utils/manageText';
 
 export function RequestsScreen({ membership }: ManageScreenProps<'ManageRequests'>) {
@@ -44,12 +35,8 @@ export function RequestsScreen({ membership }: ManageScreenProps<'ManageRequests
                 />
               )}
               <ListRow
-                leading={
-                  <IconAvatar
-                    icon={isPending ? 'calendar-question-outline' : 'calendar-sync-outline'}
-                    tone={isPending ? 'primary' : 'neutral'}
-                  />
-                }
+                icon={isPending ? 'calendar-question-outline' : 'calendar-sync-outline'}
+                avatarTone={isPending ? 'primary' : 'neutral'}
                 title={joinLabels(capitalize(formatWeekday(item.weekday)), formatTimeRange(item))}
                 subtitle={joinLabels(
                   formatApartment(item.apartmentLabel),

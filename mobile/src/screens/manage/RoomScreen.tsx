@@ -6,8 +6,8 @@ import { Button, ListRow, QueryContent, Screen, SectionHeading, StackHeader } fr
 import { useBuilding } from '../../hooks/useManageQueries';
 import { useRoom } from '../../hooks/useRoom';
 import { useTranslation } from '../../locales';
-import { joinLabels } from '../../schedule/labels';
 import { getNextSetupStep } from '../../utils/buildingSetup';
+import { joinLabels } from '../../utils/format';
 import { formatOpeningHours } from '../../utils/manageText';
 
 export function RoomScreen({ navigation, route: { params }, membership }: ManageScreenProps<'ManageRoom'>) {

@@ -27,10 +27,10 @@ import { spacing } from '../../theme';
 
 export function ReportProblemScreen({ navigation, route }: RootScreenProps<'ReportProblem'>) {
   const t = useTranslation();
-  const { roomId, applianceId } = route.params;
+  const { roomId } = route.params;
   const room = useRoom(roomId);
   const reports = usePagedQuery(['faults', 'own'], listOwnFaults);
-  const { form, isSent, hasFieldErrors, write, submitForm } = useFaultReportForm(roomId, applianceId);
+  const { form, isSent, hasFieldErrors, write, submitForm } = useFaultReportForm(roomId);
   const [openReportId, setOpenReportId] = useState<string | null>(null);
 
   const header = <StackHeader title={t('common.reportProblem')} subtitle={room.data?.name} />;

@@ -233,9 +233,9 @@ describe('rooms', () => {
     const membership = buildMembership({ role: 'manager', rooms: [] });
     await renderSchedule({}, { 'GET /me': buildUser({ memberships: [membership] }) });
 
-    await pressControl('Set up a room');
+    await pressControl('Set up the laundry room');
 
-    expect(navigationRef.getCurrentRoute()?.name).toBe('ManageBuilding');
+    expect(navigationRef.getCurrentRoute()?.name).toBe('ManageNewRoom');
   });
 });
 

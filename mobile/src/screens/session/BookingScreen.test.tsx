@@ -168,7 +168,7 @@ describe('while checked in', () => {
   test('a room without appliances says so', async () => {
     await renderBooking(runningBooking, { 'GET /rooms/room-1': buildRoom({ appliances: [] }) });
 
-    expect(screen.getByText(/not listed any machines/)).toBeOnTheScreen();
+    expect(screen.getByText(/not listed any appliances/)).toBeOnTheScreen();
   });
 });
 

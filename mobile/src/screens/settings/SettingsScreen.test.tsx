@@ -127,7 +127,7 @@ describe('notification permission', () => {
   });
 });
 
-test('a long list of buildings is collapsed until "Show all" is pressed', async () => {
+test('a long list of buildings shows four, and all of them after "Show all"', async () => {
   const memberships = Array.from({ length: 6 }, (_, index) =>
     buildMembership({ id: `membership-${index}`, buildingName: `Parkweg ${index}` }),
   );

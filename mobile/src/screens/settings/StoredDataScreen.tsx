@@ -1,6 +1,6 @@
 import { Fragment } from 'react';
 
-import { AppText, IconAvatar, ListRow, Screen, SectionHeading, StackHeader } from '../../components/ui';
+import { AppText, ListRow, Screen, SectionHeading, StackHeader } from '../../components/ui';
 import { useTranslation } from '../../locales';
 
 /** Covers every personal column in server/migrations; a new one needs a line here. */
@@ -47,7 +47,8 @@ export function StoredDataScreen() {
           {items.map(({ name, icon }, index) => (
             <ListRow
               key={name}
-              leading={<IconAvatar icon={icon} />}
+              icon={icon}
+              avatarTone="neutral"
               title={t(`settings.stored.items.${name}.title`)}
               subtitle={t(`settings.stored.items.${name}.text`)}
               divider={index > 0}

@@ -9,9 +9,17 @@ import { useConflictWrite } from '../../../hooks/useManageWrite';
 import { useTranslation } from '../../../locales';
 import { convertPeriodToInterval, formatPeriod, WHOLE_DAY, type DateRange } from '../../../utils/blockPeriod';
 import { getLocalDate } from '../../../utils/calendar';
-import { AppText, ChipGroup, FormTextField, Screen, ScreenDiscardGuard, WriteButton } from '../../ui';
+import {
+  AppText,
+  ChipField,
+  FieldGroup,
+  FieldStack,
+  FormTextField,
+  Screen,
+  ScreenDiscardGuard,
+  WriteButton,
+} from '../../ui';
 import { AffectedBookingsSheet } from '../AffectedBookingsSheet';
-import { FieldGroup, FieldStack } from '../FieldStack';
 import { BlockTimeFields } from './BlockTimeFields';
 import { DateRangeCalendar } from './DateRangeCalendar';
 
@@ -77,7 +85,7 @@ export function BlockForm({ header, rooms, defaultRoom, timezone, onCreated }: B
     >
       <FieldStack>
         {rooms.length > 1 && (
-          <ChipGroup
+          <ChipField
             label={t('manage.rooms.defaultName')}
             options={rooms.map(({ id, name }) => ({ value: id, label: name }))}
             value={room.id}

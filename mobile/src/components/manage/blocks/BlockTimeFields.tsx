@@ -1,7 +1,7 @@
 import type { Schema } from '../../../api/types';
 import { useTranslation } from '../../../locales';
-import { ChipGroup, SwitchRow } from '../../ui';
-import { FieldGroup } from '../FieldStack';
+import { sizes } from '../../../theme';
+import { ChipField, SwitchRow } from '../../ui';
 
 type BlockTimeFieldsProps = {
   slotTimes: Schema['SlotTime'][];
@@ -15,8 +15,8 @@ type BlockTimeFieldsProps = {
 /** Whole days, or a start and an end on the room's slot grid. */
 export function BlockTimeFields({ slotTimes, isSingleDay, times, onChange, error }: BlockTimeFieldsProps) {
   const t = useTranslation();
-  const startLabel = t(isSingleDay ? 'manage.blocks.from' : 'manage.blocks.fromFirstDay');
-  const endLabel = t(isSingleDay ? 'manage.blocks.until' : 'manage.blocks.untilLastDay');
+  const startLabel = t(isSingleDay ? 'common.from' : 'manage.blocks.fromFirstDay');
+  const endLabel = t(isSingleDay ? 'common.until' : 'manage.blocks.untilLastDay');
   const listOptions = (boundary: keyof Schema['SlotTime']) =>
     slotTimes.map((slot) => ({ value: slot[boundary], label: slot[boundary] }));
 
@@ -29,29 +29,29 @@ export function BlockTimeFields({ slotTimes, isSingleDay, times, onChange, error
   return (
     <>
       <SwitchRow
-        title={t(isSingleDay ? 'manage.blocks.wholeDay' : 'manage.blocks.wholeDays')}
+        title={t(isSingleDay ? 'common.wholeDay' : 'manage.blocks.wholeDays')}
         checked={times === null}
         onChange={(isWholeDay) => onChange(isWholeDay ? null : (slotTimes[0] ?? null))}
         divider
       />
       {times && (
         <>
-          <FieldGroup label={startLabel}>
-            <ChipGroup
-              label={startLabel}
-              options={listOptions('startTime')}
-              value={times.startTime}
-              onChange={(startTime) => changeStartTime(startTime, times.endTime)}
-            />
-          </FieldGroup>
-          <FieldGroup label={endLabel} error={error}>
-            <ChipGroup
-              label={endLabel}
-              options={listOptions('endTime')}
-              value={times.endTime}
-              onChange={(endTime) => onChange({ ...times, endTime })}
-            />
-          </FieldGroup>
+          <ChipField
+            minChipWidth={sizes.timeChip}
+            label={startLabel}
+            options={listOptions('startTime')}
+            value={times.startTime}
+            onChange={(startTime) => changeStartTime(startTime, times.endTime)}
+          />
+
+          <ChipField
+            minChipWidth={sizes.timeChip}
+            error={error}
+            label={endLabel}
+            options={listOptions('endTime')}
+            value={times.endTime}
+            onChange={(endTime) => onChange({ ...times, endTime })}
+          />
         </>
       )}
     </>

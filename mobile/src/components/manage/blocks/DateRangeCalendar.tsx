@@ -8,7 +8,7 @@ import { useTranslation } from '../../../locales';
 import { DISPLAY_MAX_FONT_SCALE, radii, sizes, spacing, useColors } from '../../../theme';
 import { listMonthWeeks, selectDate, type DateRange } from '../../../utils/blockPeriod';
 import { capitalize, formatDate } from '../../../utils/format';
-import { AppText, RoundButton, Touchable } from '../../ui';
+import { AppText, Pager, Touchable } from '../../ui';
 
 type DayCellProps = { date: string; today: string; range: DateRange | null; onPress: () => void };
 
@@ -64,23 +64,15 @@ export function DateRangeCalendar({ today, range, onChange }: DateRangeCalendarP
 
   return (
     <View>
-      <View style={styles.header}>
-        <AppText variant="heading" role="heading" aria-live="polite" style={styles.month}>
-          {capitalize(formatDate(`${month}-01`, 'monthYear'))}
-        </AppText>
-        <RoundButton
-          icon="chevron-left"
-          label={t('manage.blocks.previousMonth')}
-          disabled={monthOffset === 0}
-          onPress={() => setMonthOffset(monthOffset - 1)}
-        />
-        <RoundButton
-          icon="chevron-right"
-          label={t('manage.blocks.nextMonth')}
-          onPress={() => setMonthOffset(monthOffset + 1)}
-        />
-      </View>
-      <View aria-hidden style={styles.week}>
+      <Pager
+        title={capitalize(formatDate(`${month}-01`, 'monthYear'))}
+        previous={{
+          label: t('manage.blocks.previousMonth'),
+          onPress: monthOffset > 0 ? () => setMonthOffset(monthOffset - 1) : undefined,
+        }}
+        next={{ label: t('manage.blocks.nextMonth'), onPress: () => setMonthOffset(monthOffset + 1) }}
+      />
+      <View aria-hidden style={[styles.week, styles.weekdays]}>
         {weeks[0]?.map((date) => (
           <View key={date} style={styles.cell}>
             <AppText
@@ -115,8 +107,7 @@ export function DateRangeCalendar({ today, range, onChange }: DateRangeCalendarP
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, marginBottom: spacing.xs },
-  month: { flex: 1 },
+  weekdays: { marginTop: spacing.sm },
   // Seven 44 pt targets need 308 pt, so on a 320 pt screen the week reaches into the gutter.
   week: {
     flexDirection: 'row',

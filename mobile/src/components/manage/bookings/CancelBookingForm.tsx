@@ -6,8 +6,7 @@ import type { Schema } from '../../../api/types';
 import { useManageWrite } from '../../../hooks/useManageWrite';
 import { useTranslation } from '../../../locales';
 import { formatApartment, formatShortInterval } from '../../../utils/manageText';
-import { FormTextField, SheetContent, SheetDiscardGuard, WriteButton } from '../../ui';
-import { FieldStack } from '../FieldStack';
+import { FieldStack, FormTextField, SheetContent, SheetDiscardGuard, WriteButton } from '../../ui';
 
 type CancelBookingFormProps = {
   booking: Schema['LocalInterval'] & { id: string; apartmentLabel: string };
@@ -25,13 +24,13 @@ export function CancelBookingForm({ booking, proposedReason = '', onCancelled }:
 
   return (
     <SheetContent
-      title={t('manage.bookings.cancelTitle')}
+      title={t('session.cancel.title')}
       description={`${formatShortInterval(booking)}\n${formatApartment(booking.apartmentLabel)}`}
       footer={
         <WriteButton
           write={cancel}
           variant="destructive"
-          label={t('manage.bookings.cancel')}
+          label={t('session.cancel.action')}
           onPress={handleSubmit(({ reason }) => cancel.submit(reason.trim()))}
         />
       }

@@ -1,11 +1,9 @@
 import type { Schema } from '../../../api/types';
 import { useTranslation } from '../../../locales';
-import { joinLabels } from '../../../schedule/labels';
-import { formatTimeRange } from '../../../utils/format';
+import { formatTimeRange, joinLabels } from '../../../utils/format';
 import { formatApartment } from '../../../utils/manageText';
 import { SlotTile } from '../../schedule/SlotTile';
-import { ListRow, StatusBadge } from '../../ui';
-import { RowBadges } from '../RowBadges';
+import { ListRow } from '../../ui';
 
 type ManagedBookingRowProps = {
   booking: Schema['ManagedBooking'];
@@ -31,14 +29,7 @@ export function ManagedBookingRow({ booking, showsRoom, divider, onPress }: Mana
       leading={<SlotTile kind="taken" apartmentLabel={booking.apartmentLabel} />}
       title={title}
       subtitle={subtitle}
-      details={
-        badgeLabel !== undefined && (
-          <RowBadges>
-            <StatusBadge label={badgeLabel} tone={isCheckedIn ? 'primary' : 'neutral'} />
-          </RowBadges>
-        )
-      }
-      accessibilityLabel={joinLabels(title, subtitle, badgeLabel)}
+      badges={badgeLabel ? [{ label: badgeLabel, tone: isCheckedIn ? 'primary' : 'neutral' }] : []}
       chevron={!isCheckedIn}
       divider={divider}
       onPress={isCheckedIn ? undefined : onPress}

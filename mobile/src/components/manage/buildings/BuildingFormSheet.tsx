@@ -7,8 +7,7 @@ import type { Schema } from '../../../api/types';
 import { invalidateScopes } from '../../../context/queryCache';
 import { useManageWrite } from '../../../hooks/useManageWrite';
 import { useTranslation } from '../../../locales';
-import { FormTextField, Sheet, SheetContent, SheetDiscardGuard, WriteButton } from '../../ui';
-import { FieldStack } from '../FieldStack';
+import { FieldStack, FormTextField, Sheet, SheetContent, SheetDiscardGuard, WriteButton } from '../../ui';
 
 type BuildingValues = { name: string; managerOrg: string };
 

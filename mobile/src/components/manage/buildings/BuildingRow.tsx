@@ -1,22 +1,15 @@
-import { useWindowDimensions } from 'react-native';
-
 import type { Schema } from '../../../api/types';
 import { useTranslation } from '../../../locales';
-import { joinLabels } from '../../../schedule/labels';
 import { getNextSetupStep } from '../../../utils/buildingSetup';
-import { IconAvatar, ListRow, StatusBadge } from '../../ui';
-import { RowBadges } from '../RowBadges';
+import { joinLabels } from '../../../utils/format';
+import { ListRow } from '../../ui';
 import { countTasks, TASK_TYPES, TASKS } from './TaskCounts';
-
-// One badge fits beside a short name on a wide phone. Otherwise the badges go below it.
-const MIN_INLINE_WIDTH = 375;
-const MAX_INLINE_NAME_LENGTH = 18;
 
 type BuildingRowProps = { building: Schema['Building']; divider: boolean; onPress: () => void };
 
 export function BuildingRow({ building, divider, onPress }: BuildingRowProps) {
   const t = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
+
   const subtitle = getNextSetupStep(building)
     ? t('manage.setup.unfinished')
     : joinLabels(
@@ -27,20 +20,14 @@ export function BuildingRow({ building, divider, onPress }: BuildingRowProps) {
     label: t(`manage.tasks.${type}.badge`, { count: countTasks(building, type) }),
     tone: TASKS[type].tone,
   }));
-  const badgeViews = badges.map((badge) => <StatusBadge key={badge.tone} {...badge} />);
-  const fitsBesideName =
-    badges.length === 1 &&
-    building.name.length <= MAX_INLINE_NAME_LENGTH &&
-    width / fontScale >= MIN_INLINE_WIDTH;
 
   return (
     <ListRow
       title={building.name}
       subtitle={subtitle}
-      leading={<IconAvatar icon="office-building-outline" />}
-      trailing={fitsBesideName && badgeViews}
-      details={!fitsBesideName && badges.length > 0 && <RowBadges>{badgeViews}</RowBadges>}
-      accessibilityLabel={joinLabels(building.name, subtitle, ...badges.map(({ label }) => label))}
+      icon="office-building-outline"
+      avatarTone="neutral"
+      badges={badges}
       chevron
       divider={divider}
       onPress={onPress}

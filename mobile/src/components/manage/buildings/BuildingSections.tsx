@@ -4,7 +4,7 @@ import type { Schema } from '../../../api/types';
 import { useBuildingRooms } from '../../../hooks/useManageQueries';
 import { useTranslation } from '../../../locales';
 import { formatOpeningHours } from '../../../utils/manageText';
-import { IconAvatar, ListRow, QueryContent, RowsSkeleton, SectionHeading } from '../../ui';
+import { ListRow, QueryContent, RowsSkeleton, SectionHeading } from '../../ui';
 
 type SectionProps = { building: Schema['Building'] };
 
@@ -44,7 +44,8 @@ export function RoomsSection({ building }: SectionProps) {
           items.map((room, index) => (
             <ListRow
               key={room.id}
-              leading={<IconAvatar icon="washing-machine" />}
+              icon="washing-machine"
+              avatarTone="neutral"
               title={room.name}
               subtitle={formatOpeningHours(room)}
               chevron
@@ -55,7 +56,8 @@ export function RoomsSection({ building }: SectionProps) {
         }
       </QueryContent>
       <ListRow
-        leading={<IconAvatar icon="plus" tone="primary" />}
+        icon="plus"
+        avatarTone="primary"
         title={t('manage.rooms.add')}
         titleColor="primary"
         divider

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import type { Schema } from '../../../api/types';
 import { useTranslation } from '../../../locales';
 import { getNextSetupStep } from '../../../utils/buildingSetup';
-import { Sheet, SheetContent } from '../../ui';
+import { Sheet, SheetList } from '../../ui';
 import { BuildingRow } from './BuildingRow';
 import { SetupProgress } from './SetupSteps';
 import { countTasks, TaskCounts, TASKS, type TaskType } from './TaskCounts';
@@ -42,16 +42,18 @@ export function BuildingsSummary({ buildings }: { buildings: Schema['Building'][
       <TaskCounts buildings={buildings} onSelect={selectTaskType} />
       <Sheet visible={taskType !== null} onClose={() => setTaskType(null)}>
         {taskType && (
-          <SheetContent title={t(`manage.tasks.${taskType}.title`)}>
-            {findBuildings(taskType).map((building, index) => (
+          <SheetList
+            title={t(`manage.tasks.${taskType}.title`)}
+            data={findBuildings(taskType)}
+            keyExtractor={({ id }) => id}
+            renderItem={({ item: building, index }) => (
               <BuildingRow
-                key={building.id}
                 building={building}
                 divider={index > 0}
                 onPress={() => openTasks(taskType, building.id)}
               />
-            ))}
-          </SheetContent>
+            )}
+          />
         )}
       </Sheet>
     </>

@@ -2,10 +2,10 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Schema } from '../../../api/types';
 import { useTranslation } from '../../../locales';
-import { joinLabels } from '../../../schedule/labels';
 import { spacing } from '../../../theme';
 import { getNextSetupStep, isStepDone, SETUP_STEPS, type SetupStep } from '../../../utils/buildingSetup';
-import { AppText, Button, CountdownDial, IconAvatar, ListRow, type IconName } from '../../ui';
+import { joinLabels } from '../../../utils/format';
+import { AppText, Button, CountdownDial, ListRow, type IconName } from '../../ui';
 
 const STEP_ICONS: Record<SetupStep, IconName> = {
   room: 'door',
@@ -53,12 +53,8 @@ export function SetupSteps({ building, onSelect }: SetupStepsProps) {
         title={title}
         subtitle={subtitle}
         accessibilityLabel={joinLabels(String(index + 1), title, subtitle)}
-        leading={
-          <IconAvatar
-            icon={isDone ? 'check' : STEP_ICONS[step]}
-            tone={isDone || step === nextStep ? 'primary' : 'neutral'}
-          />
-        }
+        icon={isDone ? 'check' : STEP_ICONS[step]}
+        avatarTone={isDone || step === nextStep ? 'primary' : 'neutral'}
         divider={index > 0}
         chevron={!isDone && !needsRoom}
         onPress={isDone || needsRoom ? undefined : () => onSelect(step)}

@@ -5,13 +5,11 @@ import type { Schema } from '../../../api/types';
 import { useIsOnline } from '../../../context/networkStore';
 import { useManageWrite } from '../../../hooks/useManageWrite';
 import { useTranslation } from '../../../locales';
-import { joinLabels } from '../../../schedule/labels';
+import { joinLabels } from '../../../utils/format';
 import { formatApartment, formatPastDate } from '../../../utils/manageText';
+import { getFaultBadge } from '../../problems/faultBadge';
 import { FaultPhoto } from '../../problems/FaultPhoto';
-import { FaultStatusBadge } from '../../problems/FaultStatusBadge';
-import { SheetContent, showToast, WriteButton } from '../../ui';
-import { FieldStack } from '../FieldStack';
-import { TextPanel } from '../TextPanel';
+import { FieldStack, SheetContent, showToast, StatusBadge, TextPanel, WriteButton } from '../../ui';
 
 type FaultDetailsProps = { report: Schema['FaultReport']; timezone: string; onClose: () => void };
 
@@ -58,7 +56,7 @@ export function FaultDetails({ report, timezone, onClose }: FaultDetailsProps) {
     >
       <FieldStack>
         <View style={styles.status}>
-          <FaultStatusBadge status={report.status} />
+          <StatusBadge {...getFaultBadge(report.status)} />
         </View>
         {report.description !== '' && <TextPanel text={report.description} />}
         {report.photoUrl !== undefined && <FaultPhoto faultId={report.id} />}

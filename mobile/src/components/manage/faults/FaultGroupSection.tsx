@@ -4,9 +4,9 @@ import { resolveApplianceFaults } from '../../../api/managedFaults';
 import type { Schema } from '../../../api/types';
 import { useManageWrite } from '../../../hooks/useManageWrite';
 import { useTranslation } from '../../../locales';
-import { joinLabels } from '../../../schedule/labels';
 import { spacing } from '../../../theme';
 import type { FaultGroup } from '../../../utils/faultGroups';
+import { joinLabels } from '../../../utils/format';
 import { APPLIANCE_ICONS, AppText, IconAvatar, showToast, WriteButton } from '../../ui';
 import { FaultRow } from './FaultRow';
 

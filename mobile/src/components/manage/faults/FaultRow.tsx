@@ -1,10 +1,9 @@
 import type { Schema } from '../../../api/types';
 import { useTranslation } from '../../../locales';
-import { joinLabels } from '../../../schedule/labels';
+import { joinLabels } from '../../../utils/format';
 import { formatApartment, formatPastDate } from '../../../utils/manageText';
-import { FaultStatusBadge } from '../../problems/FaultStatusBadge';
+import { getFaultBadge } from '../../problems/faultBadge';
 import { AppText, Icon, ListRow } from '../../ui';
-import { RowBadges } from '../RowBadges';
 
 type FaultRowProps = {
   report: Schema['FaultReport'];
@@ -17,32 +16,22 @@ type FaultRowProps = {
 export function FaultRow({ report, title, timezone, divider, onPress }: FaultRowProps) {
   const t = useTranslation();
   const hasPhoto = report.photoUrl !== undefined;
+  const badge = getFaultBadge(report.status);
   const origin = joinLabels(formatApartment(report.apartmentLabel), formatPastDate(report.date, timezone));
   return (
     <ListRow
       title={title}
+      subtitle={origin}
       details={
-        <>
-          {report.description !== '' && (
-            <AppText variant="value" numberOfLines={2}>
-              {report.description}
-            </AppText>
-          )}
-          <RowBadges>
-            <FaultStatusBadge status={report.status} />
-            <AppText variant="secondary" color="onSurfaceVariant">
-              {origin}
-            </AppText>
-          </RowBadges>
-        </>
+        report.description !== '' && (
+          <AppText variant="value" numberOfLines={2}>
+            {report.description}
+          </AppText>
+        )
       }
+      badges={[badge]}
       trailing={hasPhoto && <Icon name="image-outline" size={20} />}
-      accessibilityLabel={joinLabels(
-        title,
-        origin,
-        hasPhoto && t('problems.photo.added'),
-        t(`problems.status.${report.status}`),
-      )}
+      accessibilityLabel={joinLabels(title, origin, hasPhoto && t('problems.photo.added'), badge.label)}
       chevron
       divider={divider}
       onPress={onPress}

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import type { Schema } from '../../../api/types';
 import { useLanguage } from '../../../context/languageStore';
 import { useTranslation } from '../../../locales';
-import { joinLabels } from '../../../schedule/labels';
 import { spacing } from '../../../theme';
+import { joinLabels } from '../../../utils/format';
 import { AppText, Icon } from '../../ui';
 
 /** The mean rating of `entries`. It renders nothing for fewer than two. */

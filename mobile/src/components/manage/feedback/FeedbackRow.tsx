@@ -1,7 +1,6 @@
 import type { Schema } from '../../../api/types';
 import { useTranslation } from '../../../locales';
-import { joinLabels } from '../../../schedule/labels';
-import { capitalize } from '../../../utils/format';
+import { capitalize, joinLabels } from '../../../utils/format';
 import { ListRow, StatusBadge } from '../../ui';
 
 /** A rating up to this value gets the warning tone. */

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useLatestFeedback } from '../../../hooks/useManageQueries';
 import { useMemberships } from '../../../hooks/useMe';
 import { useTranslation } from '../../../locales';
-import { joinLabels } from '../../../schedule/labels';
+import { joinLabels } from '../../../utils/format';
 import { formatPastDate } from '../../../utils/manageText';
 import { SectionHeading } from '../../ui';
 import { FeedbackRow } from './FeedbackRow';

@@ -13,10 +13,8 @@ import {
   formatInvitationCode,
   formatRemainingUses,
 } from '../../../utils/invitationText';
-import { Button, ChipGroup, SheetContent } from '../../ui';
+import { Button, ChipField, FieldStack, SheetContent, TextPanel } from '../../ui';
 import { ConfirmedAction } from '../ConfirmedAction';
-import { FieldGroup, FieldStack } from '../FieldStack';
-import { TextPanel } from '../TextPanel';
 
 type InvitationDetailsProps = {
   invitation: Schema['Invitation'];
@@ -71,18 +69,17 @@ export function InvitationDetails({ invitation, membership, onRevoked }: Invitat
             onSuccess={onRevoked}
           />
         </View>
-        <FieldGroup label={t('manage.invitations.language')}>
-          <ChipGroup
-            label={t('manage.invitations.language')}
-            options={LANGUAGES.map((value) => ({
-              value,
-              label: value.toUpperCase(),
-              accessibilityLabel: LANGUAGE_NAMES[value],
-            }))}
-            value={language}
-            onChange={setLanguage}
-          />
-        </FieldGroup>
+        <ChipField
+          label={t('manage.invitations.language')}
+          options={LANGUAGES.map((value) => ({
+            value,
+            label: value.toUpperCase(),
+            accessibilityLabel: LANGUAGE_NAMES[value],
+          }))}
+          value={language}
+          onChange={setLanguage}
+        />
+
         <TextPanel text={message} />
       </FieldStack>
     </SheetContent>

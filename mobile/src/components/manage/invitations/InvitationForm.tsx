@@ -10,9 +10,14 @@ import {
   getProposedInvitation,
   type InvitationValues,
 } from '../../../utils/invitationForm';
-import { ChipGroup, SheetContent, SheetDiscardGuard, WriteButton } from '../../ui';
-import { FieldGroup, FieldStack } from '../FieldStack';
-import { FormNumberField } from '../FormNumberField';
+import {
+  ChipField,
+  FieldStack,
+  FormNumberField,
+  SheetContent,
+  SheetDiscardGuard,
+  WriteButton,
+} from '../../ui';
 
 const ROLES: Schema['Role'][] = ['tenant', 'manager'];
 const VALID_DAY_OPTIONS = [7, 30, 90];
@@ -52,31 +57,29 @@ export function InvitationForm({ membership, onCreated }: InvitationFormProps) {
       }
     >
       <FieldStack>
-        <FieldGroup hint={t(`manage.invitations.roleHints.${roleField.value}`)}>
-          <ChipGroup
-            label={t('manage.invitations.role')}
-            options={ROLES.map((value) => ({ value, label: t(`common.roles.${value}`) }))}
-            value={roleField.value}
-            onChange={changeRole}
-          />
-        </FieldGroup>
+        <ChipField
+          hint={t(`manage.invitations.roleHints.${roleField.value}`)}
+          label={t('manage.invitations.role')}
+          options={ROLES.map((value) => ({ value, label: t(`common.roles.${value}`) }))}
+          value={roleField.value}
+          onChange={changeRole}
+        />
+
         <FormNumberField
           control={control}
           name="maxUses"
           label={t('manage.invitations.maxUses')}
           range={limits.MaxUses}
         />
-        <FieldGroup label={t('manage.invitations.validFor')}>
-          <ChipGroup
-            label={t('manage.invitations.validFor')}
-            options={VALID_DAY_OPTIONS.map((count) => ({
-              value: count,
-              label: t('common.dayCount', { count }),
-            }))}
-            value={validDaysField.value}
-            onChange={validDaysField.onChange}
-          />
-        </FieldGroup>
+        <ChipField
+          label={t('manage.invitations.validFor')}
+          options={VALID_DAY_OPTIONS.map((count) => ({
+            value: count,
+            label: t('common.dayCount', { count }),
+          }))}
+          value={validDaysField.value}
+          onChange={validDaysField.onChange}
+        />
       </FieldStack>
       <SheetDiscardGuard hasUnsavedInput={formState.isDirty} />
     </SheetContent>

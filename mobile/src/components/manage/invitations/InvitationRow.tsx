@@ -1,9 +1,8 @@
 import type { Schema } from '../../../api/types';
 import { useTranslation } from '../../../locales';
-import { joinLabels } from '../../../schedule/labels';
+import { joinLabels } from '../../../utils/format';
 import { formatExpiry, formatInvitationCode, formatRemainingUses } from '../../../utils/invitationText';
-import { IconAvatar, ListRow, StatusBadge } from '../../ui';
-import { RowBadges } from '../RowBadges';
+import { ListRow } from '../../ui';
 
 type InvitationRowProps = {
   invitation: Schema['Invitation'];
@@ -23,7 +22,8 @@ export function InvitationRow({ invitation, timezone, divider, onPress }: Invita
     const expiry = t('manage.invitations.until', { date: formatExpiry(invitation, timezone) });
     return (
       <ListRow
-        leading={<IconAvatar icon={icon} tone="primary" />}
+        icon={icon}
+        avatarTone="primary"
         title={code}
         subtitle={`${joinLabels(roleName, formatRemainingUses(invitation))}\n${expiry}`}
         chevron
@@ -33,23 +33,18 @@ export function InvitationRow({ invitation, timezone, divider, onPress }: Invita
     );
   }
 
-  const statusLabel = t(`manage.invitations.statuses.${status}`);
   const subtitle = joinLabels(
     roleName,
     t('manage.invitations.usedCount', { usedCount: invitation.usedCount }),
   );
   return (
     <ListRow
-      leading={<IconAvatar icon={icon} />}
+      icon={icon}
+      avatarTone="neutral"
       title={code}
       titleColor="onSurfaceVariant"
       subtitle={subtitle}
-      details={
-        <RowBadges>
-          <StatusBadge label={statusLabel} tone="neutral" />
-        </RowBadges>
-      }
-      accessibilityLabel={joinLabels(code, subtitle, statusLabel)}
+      badges={[{ label: t(`manage.invitations.statuses.${status}`), tone: 'neutral' }]}
       divider={divider}
     />
   );

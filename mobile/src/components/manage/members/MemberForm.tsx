@@ -6,9 +6,8 @@ import type { Schema } from '../../../api/types';
 import { useManageWrite } from '../../../hooks/useManageWrite';
 import { useTranslation } from '../../../locales';
 import { formatMemberName } from '../../../utils/manageText';
-import { FormTextField, ListRow, SheetContent, SheetDiscardGuard, WriteButton } from '../../ui';
+import { FieldStack, FormTextField, ListRow, SheetContent, SheetDiscardGuard, WriteButton } from '../../ui';
 import { ConfirmedAction } from '../ConfirmedAction';
-import { FieldStack } from '../FieldStack';
 
 const REMOVAL_EFFECTS = [
   { textKey: 'bookings', icon: 'bookmark-remove-outline' },

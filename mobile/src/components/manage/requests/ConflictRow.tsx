@@ -3,8 +3,7 @@ import { useState } from 'react';
 
 import type { Schema } from '../../../api/types';
 import { useTranslation } from '../../../locales';
-import { joinLabels } from '../../../schedule/labels';
-import { capitalize, formatDate, formatTimeRange } from '../../../utils/format';
+import { capitalize, formatDate, formatTimeRange, joinLabels } from '../../../utils/format';
 import { formatApartment, formatShortInterval } from '../../../utils/manageText';
 import { Button, ListRow, Sheet } from '../../ui';
 import { CancelBookingForm } from '../bookings/CancelBookingForm';
@@ -47,7 +46,7 @@ function ConflictAction({ conflict, buildingId, onResolved }: ConflictProps) {
   if (!bookingId || bookingStatus === 'checked_in') return null;
   return (
     <>
-      <Button {...getButtonProps(t('manage.requests.cancelShort'))} onPress={() => setCancelling(true)} />
+      <Button {...getButtonProps(t('bookings.cancel'))} onPress={() => setCancelling(true)} />
       <Sheet visible={isCancelling} onClose={() => setCancelling(false)}>
         <CancelBookingForm
           booking={{ ...conflict, id: bookingId }}

@@ -20,9 +20,9 @@ export function EndFixedTimeAction({
   const t = useTranslation();
   return (
     <ConfirmedAction
-      label={t('manage.requests.end')}
+      label={t('bookings.fixed.end.action')}
       buttonProps={buttonProps}
-      title={t('manage.requests.endTitle')}
+      title={t('bookings.fixed.end.title')}
       message={t('manage.requests.endMessage', { apartment: formatApartment(apartmentLabel) })}
       write={() => endFixedRequest(requestId)}
       onSuccess={onEnded}

@@ -5,13 +5,11 @@ import { approveFixedRequest, rejectFixedRequest } from '../../../api/managedFix
 import type { Schema } from '../../../api/types';
 import { useConflictWrite } from '../../../hooks/useManageWrite';
 import { useTranslation } from '../../../locales';
-import { formatRecurrence, joinLabels } from '../../../schedule/labels';
-import { formatDate, formatTimeRange } from '../../../utils/format';
+import { formatRecurrence } from '../../../schedule/labels';
+import { formatDate, formatTimeRange, joinLabels } from '../../../utils/format';
 import { formatApartment } from '../../../utils/manageText';
-import { Notice, SheetContent, showToast, WriteButton } from '../../ui';
+import { FieldStack, Notice, SheetContent, showToast, TextPanel, WriteButton } from '../../ui';
 import { ConfirmedAction } from '../ConfirmedAction';
-import { FieldStack } from '../FieldStack';
-import { TextPanel } from '../TextPanel';
 import { ConflictRow } from './ConflictRow';
 import { EndFixedTimeAction } from './EndFixedTimeAction';
 

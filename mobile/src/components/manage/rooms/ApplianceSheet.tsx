@@ -8,6 +8,8 @@ import { translate, useTranslation } from '../../../locales';
 import { formatDuration } from '../../../utils/format';
 import {
   ChipGroup,
+  FieldGroup,
+  FieldStack,
   FormTextField,
   Sheet,
   SheetContent,
@@ -16,7 +18,6 @@ import {
   WriteButton,
 } from '../../ui';
 import { ConfirmedAction } from '../ConfirmedAction';
-import { FieldGroup, FieldStack } from '../FieldStack';
 
 const APPLIANCE_TYPES: ApplianceType[] = ['washer', 'dryer', 'other'];
 const DEFAULT_TIMER_MINUTES = 60;

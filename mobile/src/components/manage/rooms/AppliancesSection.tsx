@@ -3,7 +3,7 @@ import { useState } from 'react';
 import type { Appliance, Room } from '../../../api/types';
 import { useTranslation } from '../../../locales';
 import { formatDuration } from '../../../utils/format';
-import { APPLIANCE_ICONS, IconAvatar, ListRow, SectionHeading } from '../../ui';
+import { APPLIANCE_ICONS, ListRow, SectionHeading } from '../../ui';
 import { ApplianceSheet } from './ApplianceSheet';
 
 export function AppliancesSection({ room }: { room: Room }) {
@@ -18,9 +18,8 @@ export function AppliancesSection({ room }: { room: Room }) {
         return (
           <ListRow
             key={appliance.id}
-            leading={
-              <IconAvatar icon={APPLIANCE_ICONS[appliance.type]} tone={isFaulty ? 'warning' : 'neutral'} />
-            }
+            icon={APPLIANCE_ICONS[appliance.type]}
+            avatarTone={isFaulty ? 'warning' : 'neutral'}
             title={appliance.name}
             subtitle={
               isFaulty
@@ -35,7 +34,8 @@ export function AppliancesSection({ room }: { room: Room }) {
         );
       })}
       <ListRow
-        leading={<IconAvatar icon="plus" tone="primary" />}
+        icon="plus"
+        avatarTone="primary"
         title={t('manage.appliances.add')}
         titleColor="primary"
         subtitle={hasAppliances ? undefined : t('manage.setup.appliances.hint')}

@@ -2,8 +2,7 @@ import { hasErrorCode } from '../../../api/apiError';
 import type { Schema } from '../../../api/types';
 import { useTranslation } from '../../../locales';
 import { formatDuration } from '../../../utils/format';
-import { Notice, Skeleton, SkeletonBlock, type QueryState } from '../../ui';
-import { FieldStack } from '../FieldStack';
+import { FieldStack, Notice, RetryNotice, Skeleton, SkeletonBlock, type QueryState } from '../../ui';
 import { SlotPreview } from './SlotPreview';
 
 /** The server's refusals of opening hours, which the form shows at a field. */
@@ -17,10 +16,7 @@ type LivePreviewProps = { query: QueryState<Schema['RoomPreview']>; openDayCount
 export function LivePreview({ query: { data, error, refetch }, openDayCount }: LivePreviewProps) {
   const t = useTranslation();
   if (isOpeningHoursError(error)) return <SlotPreview slotTimes={[]} openDayCount={openDayCount} />;
-  if (error) {
-    const action = { label: t('common.retry'), onPress: () => void refetch() };
-    return <Notice tone="neutral" message={t('manage.rooms.previewFailed')} action={action} />;
-  }
+  if (error) return <RetryNotice message={t('manage.rooms.previewFailed')} onRetry={refetch} />;
   if (!data) {
     return (
       <Skeleton>

@@ -8,8 +8,7 @@ import { spacing } from '../../../theme';
 import { describeError } from '../../../utils/describeError';
 import { capitalize, formatDuration, formatWeekday } from '../../../utils/format';
 import type { RoomValues } from '../../../utils/roomForm';
-import { Chip, FormTimeField, StepperRow } from '../../ui';
-import { FieldGroup } from '../FieldStack';
+import { Chip, FieldGroup, FieldRow, FormTimeField, StepperRow } from '../../ui';
 
 const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 const SLOT_STEP_MINUTES = 30;
@@ -58,19 +57,16 @@ export function OpeningHoursFields({ control, previewError }: OpeningHoursFields
   return (
     <>
       <WeekdaysField control={control} />
-      <View style={styles.times}>
-        <View style={styles.time}>
-          <FormTimeField control={control} name="openFrom" label={t('manage.rooms.openFrom')} />
-        </View>
-        <View style={styles.time}>
-          <FormTimeField
-            control={control}
-            name="openTo"
-            label={t('manage.rooms.openTo')}
-            error={describeIf('closes_before_opening')}
-          />
-        </View>
-      </View>
+      <FieldRow>
+        <FormTimeField control={control} name="openFrom" label={t('manage.rooms.openFrom')} />
+
+        <FormTimeField
+          control={control}
+          name="openTo"
+          label={t('manage.rooms.openTo')}
+          error={describeIf('closes_before_opening')}
+        />
+      </FieldRow>
       <FieldGroup error={describeIf('slot_longer_than_day')}>
         <StepperRow
           label={t('manage.rooms.slotLength')}
@@ -88,6 +84,4 @@ export function OpeningHoursFields({ control, previewError }: OpeningHoursFields
 const styles = StyleSheet.create({
   weekdays: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xxs },
   weekday: { paddingHorizontal: spacing.xs },
-  times: { flexDirection: 'row', gap: spacing.sm },
-  time: { flex: 1 },
 });

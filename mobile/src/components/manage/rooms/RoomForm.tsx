@@ -10,9 +10,16 @@ import { createRoomQuery } from '../../../hooks/useRoom';
 import { useRoomPreview } from '../../../hooks/useRoomPreview';
 import { useTranslation } from '../../../locales';
 import { buildRoomInput, parseOpeningHours, type RoomValues } from '../../../utils/roomForm';
-import { FormTextField, Screen, ScreenDiscardGuard, SectionHeading, StepperRow, WriteButton } from '../../ui';
-import { FieldStack } from '../FieldStack';
-import { FormNumberField } from '../FormNumberField';
+import {
+  FieldStack,
+  FormNumberField,
+  FormTextField,
+  Screen,
+  ScreenDiscardGuard,
+  SectionHeading,
+  StepperRow,
+  WriteButton,
+} from '../../ui';
 import { isOpeningHoursError, LivePreview } from './LivePreview';
 import { OpeningHoursFields } from './OpeningHoursFields';
 

@@ -6,11 +6,12 @@ import { useTranslation } from '../../locales';
 import { spacing } from '../../theme';
 import { setDefaultAlarm } from '../../timers/alarmStore';
 import { explainPermissionOnce } from '../../timers/permissionStore';
-import { Button, Sheet, SheetContent } from '../ui';
+import { Button, SheetContent } from '../ui';
 import { AlarmLeadChips } from './AlarmLeadChips';
 import { PermissionBanner } from './PermissionBanner';
 
-function DefaultAlarmForm({ onClose }: { onClose: () => void }) {
+/** The content of the sheet that sets the alarm of every booking without one of its own. */
+export function DefaultAlarmForm({ onClose }: { onClose: () => void }) {
   const t = useTranslation();
   const [leadMin, setLeadMin] = useState(useDefaultAlarm());
 
@@ -31,15 +32,6 @@ function DefaultAlarmForm({ onClose }: { onClose: () => void }) {
         {leadMin !== null && <PermissionBanner />}
       </View>
     </SheetContent>
-  );
-}
-
-/** Sets the alarm of every booking that has none of its own. */
-export function DefaultAlarmSheet({ visible, onClose }: { visible: boolean; onClose: () => void }) {
-  return (
-    <Sheet visible={visible} onClose={onClose}>
-      <DefaultAlarmForm onClose={onClose} />
-    </Sheet>
   );
 }
 

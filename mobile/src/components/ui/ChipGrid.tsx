@@ -1,25 +1,29 @@
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../theme';
-import { Chip, type ChipOption } from '../ui';
+import { Chip, type ChipGroupProps } from './Chips';
 
-type ChipGridProps<Value> = {
-  /** Names the choice for screen readers. */
-  label: string;
-  columnCount: number;
-  options: (ChipOption<Value> & { disabled?: boolean })[];
-  value: Value;
-  onChange: (value: Value) => void;
-};
+type ChipGridProps<Value> = ChipGroupProps<Value> & { columnCount: number; subtle?: boolean };
 
 /** A single choice among short values, as chips of equal width. */
-export function ChipGrid<Value>({ label, columnCount, options, value, onChange }: ChipGridProps<Value>) {
+export function ChipGrid<Value>({
+  label,
+  columnCount,
+  options,
+  value,
+  onChange,
+  subtle,
+}: ChipGridProps<Value>) {
   return (
     <View role="radiogroup" aria-label={label} style={styles.grid}>
       {options.map(({ value: optionValue, ...chipProps }) => (
-        <View key={chipProps.label} style={[styles.cell, { minWidth: `${Math.floor(100 / columnCount)}%` }]}>
+        <View
+          key={String(optionValue)}
+          style={[styles.cell, { minWidth: `${Math.floor(100 / columnCount)}%` }]}
+        >
           <Chip
             {...chipProps}
+            subtle={subtle}
             selected={optionValue === value}
             onPress={() => onChange(optionValue)}
             style={styles.chip}

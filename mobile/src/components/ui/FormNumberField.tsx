@@ -1,7 +1,7 @@
 import type { Control, FieldPathByValue, FieldValues } from 'react-hook-form';
 
 import { useTranslation } from '../../locales';
-import { FormTextField } from '../ui';
+import { FormTextField } from './FormFields';
 
 type FormNumberFieldProps<Values extends FieldValues> = {
   control: Control<Values>;
@@ -26,7 +26,7 @@ export function FormNumberField<Values extends FieldValues>({
       inputMode="numeric"
       returnKeyType="done"
       selectTextOnFocus
-      validate={(text) => isInRange(text) || t('manage.numberRange', range)}
+      validate={(text) => isInRange(text) || t('common.validation.numberRange', range)}
     />
   );
 }

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { radii, spacing, useColors } from '../../theme';
-import { AppText } from '../ui';
+import { AppText } from './AppText';
 
 /** Sets a tenant's note or a message apart from the app's own text. */
 export function TextPanel({ text }: { text: string }) {
