@@ -20,8 +20,6 @@ func allowBrowserPreview(next http.Handler) http.Handler {
 			request.Header.Set("Authorization", "Bearer "+token)
 			writer.Header().Set("Sec-WebSocket-Protocol", token)
 		}
-		// gorilla/websocket refuses an upgrade from another origin.
-		request.Header.Del("Origin")
 		next.ServeHTTP(writer, request)
 	}))
 }

@@ -5,9 +5,11 @@ import (
 	"errors"
 	"fmt"
 	"net/http"
+	"strings"
 	"testing"
 	"time"
 
+	"github.com/gorilla/websocket"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
@@ -138,6 +140,20 @@ func TestSocketIgnoresATokenInTheURL(t *testing.T) {
 	f := newLaundryFixture(t)
 
 	f.Anonymous.Get("/ws?token="+f.tenant.Token).RequireError(http.StatusUnauthorized, api.ErrorCodeUnauthorized)
+}
+
+func TestSocketOpensBehindAProxyThatRewritesTheHost(t *testing.T) {
+	t.Parallel()
+	f := newLaundryFixture(t)
+	baseURL := f.StartRealtime()
+	testkit.OpenSocket(t, baseURL, f.tenant.Token)
+	// React Native sends the API's public address as the origin.
+	header := http.Header{"Authorization": {"Bearer " + f.tenant.Token}, "Origin": {"https://api.example.com"}}
+
+	connection, response, err := websocket.DefaultDialer.Dial(strings.Replace(baseURL, "http", "ws", 1)+"/ws", header)
+
+	require.NoError(t, err)
+	require.NoError(t, errors.Join(response.Body.Close(), connection.Close()))
 }
 
 func TestSocketIsRefusedWhileListenIsDown(t *testing.T) {

@@ -39,13 +39,15 @@ func (s *Service) OpenSocket(writer http.ResponseWriter, request *http.Request, 
 		// Clients send only control frames, and idle sockets share their write buffers.
 		ReadBufferSize:  256,
 		WriteBufferPool: &s.writeBufferPool,
+		// No web page can send the Authorization header here, and a proxy may rewrite the Host that a phone's Origin names.
+		CheckOrigin: func(*http.Request) bool { return true },
 		// The caller writes the error response.
 		Error: func(http.ResponseWriter, *http.Request, int, error) {},
 	}
 	connection, err := upgrader.Upgrade(writer, request, writer.Header())
 	if err != nil {
 		s.hub.unsubscribe(subscription)
-		return apperror.New(api.ErrorCodeInvalidRequest, "request is not a same-origin WebSocket handshake")
+		return apperror.New(api.ErrorCodeInvalidRequest, "request is not a WebSocket handshake")
 	}
 	go writeEvents(connection, subscription.events)
 	go func() {
@@ -66,7 +68,7 @@ func (s *Service) subscribeSession(ctx context.Context, userID, sessionID uuid.U
 	if err != nil {
 		s.hub.unsubscribe(subscription)
 		if db.IsNoRows(err) {
-			return nil, apperror.New(api.ErrorCodeUnauthorized, "session is revoked")
+			return nil, apperror.Unauthorized()
 		}
 		return nil, fmt.Errorf("get buildings of session: %w", err)
 	}
