@@ -68,13 +68,8 @@ func (s *Service) ListRooms(ctx context.Context, userID, buildingID uuid.UUID, p
 		return api.RoomList{}, fmt.Errorf("list rooms: %w", err)
 	}
 	rows, nextCursor := page.Trim(request, rows, func(row db.Room) (string, uuid.UUID) { return row.Name, row.ID })
-	rooms := make([]api.Room, len(rows))
-	for index, row := range rows {
-		if rooms[index], err = loadRoomDetails(ctx, s.queries, row); err != nil {
-			return api.RoomList{}, err
-		}
-	}
-	return api.RoomList{Items: rooms, NextCursor: nextCursor}, nil
+	rooms, err := page.MapWithError(rows, func(row db.Room) (api.Room, error) { return loadRoomDetails(ctx, s.queries, row) })
+	return api.RoomList{Items: rooms, NextCursor: nextCursor}, err
 }
 
 // UpdateRoom changes a room's settings and keeps its bookings.

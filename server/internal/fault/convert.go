@@ -12,10 +12,10 @@ import (
 	"oblo/internal/page"
 )
 
-func toAPIReport(report db.FaultReportDetail) (api.FaultReport, error) {
-	location, err := time.LoadLocation(report.Timezone)
+func (s *Service) toReport(report db.FaultReportDetail) (api.FaultReport, error) {
+	location, err := s.locations.Load(report.Timezone)
 	if err != nil {
-		return api.FaultReport{}, fmt.Errorf("load timezone %q: %w", report.Timezone, err)
+		return api.FaultReport{}, err
 	}
 	result := api.FaultReport{
 		ID:             report.ID,
@@ -38,19 +38,12 @@ func toAPIReport(report db.FaultReportDetail) (api.FaultReport, error) {
 	return result, nil
 }
 
-func toAPIReportList(request page.Request[time.Time], reports []db.FaultReportDetail) (api.FaultReportList, error) {
+func (s *Service) toReportList(request page.Request[time.Time], reports []db.FaultReportDetail) (api.FaultReportList, error) {
 	reports, nextCursor := page.Trim(request, reports, func(report db.FaultReportDetail) (time.Time, uuid.UUID) {
 		return report.CreatedAt, report.ID
 	})
-	items := make([]api.FaultReport, len(reports))
-	for index, report := range reports {
-		item, err := toAPIReport(report)
-		if err != nil {
-			return api.FaultReportList{}, err
-		}
-		items[index] = item
-	}
-	return api.FaultReportList{Items: items, NextCursor: nextCursor}, nil
+	items, err := page.MapWithError(reports, s.toReport)
+	return api.FaultReportList{Items: items, NextCursor: nextCursor}, err
 }
 
 func toNotificationFault(report db.FaultReportDetail) notification.Fault {

@@ -54,7 +54,7 @@ func (s *Service) CreateReport(ctx context.Context, userID uuid.UUID, input Repo
 	if !isReporter(report, userID) || report.BuildingID != roomAccess.Room.BuildingID {
 		return api.FaultReport{}, apperror.Invalid("id", "id belongs to another report")
 	}
-	return toAPIReport(report)
+	return s.toReport(report)
 }
 
 // storeReport decodes the photo last of all checks and outside the transaction, because it can take seconds.

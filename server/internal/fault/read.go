@@ -20,7 +20,7 @@ func (s *Service) GetReport(ctx context.Context, userID, reportID uuid.UUID) (ap
 	if err != nil {
 		return api.FaultReport{}, err
 	}
-	return toAPIReport(report)
+	return s.toReport(report)
 }
 
 // ListOwnReports lists the user's reports in the buildings that they still belong to, newest first.
@@ -38,7 +38,7 @@ func (s *Service) ListOwnReports(ctx context.Context, userID uuid.UUID, params a
 	if err != nil {
 		return api.FaultReportList{}, fmt.Errorf("list own fault reports: %w", err)
 	}
-	return toAPIReportList(request, reports)
+	return s.toReportList(request, reports)
 }
 
 // ListBuildingReports lists a building's resolved or unresolved reports for a manager, newest first.
@@ -62,7 +62,7 @@ func (s *Service) ListBuildingReports(
 	if err != nil {
 		return api.FaultReportList{}, fmt.Errorf("list fault reports of building %s: %w", buildingID, err)
 	}
-	return toAPIReportList(request, reports)
+	return s.toReportList(request, reports)
 }
 
 func (s *Service) getVisibleReport(ctx context.Context, userID, reportID uuid.UUID) (db.FaultReportDetail, error) {

@@ -13,6 +13,7 @@ import (
 	"oblo/internal/notification"
 	"oblo/internal/photo"
 	"oblo/internal/realtime"
+	"oblo/internal/slot"
 	"oblo/internal/transaction"
 )
 
@@ -23,6 +24,7 @@ type Service struct {
 	clock         clock.Clock
 	notifications *notification.Service
 	photos        *photo.Store
+	locations     slot.LocationCache
 }
 
 // NewService returns a Service that keeps its photos in photos.

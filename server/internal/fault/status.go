@@ -12,6 +12,7 @@ import (
 	"oblo/internal/apperror"
 	"oblo/internal/db"
 	"oblo/internal/notification"
+	"oblo/internal/page"
 	"oblo/internal/transaction"
 )
 
@@ -85,10 +86,7 @@ func (s *Service) applyStatus(ctx context.Context, tx *transaction.Tx, reports [
 			return err
 		}
 	}
-	reportIDs := make([]uuid.UUID, len(reports))
-	for index, report := range reports {
-		reportIDs[index] = report.ID
-	}
+	reportIDs := page.Map(reports, func(report db.FaultReportDetail) uuid.UUID { return report.ID })
 	err := tx.Queries.UpdateFaultReportStatuses(ctx, db.UpdateFaultReportStatusesParams{Ids: reportIDs, Status: string(status)})
 	if err != nil {
 		return fmt.Errorf("update fault reports: %w", err)

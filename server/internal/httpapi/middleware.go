@@ -11,12 +11,13 @@ import (
 
 	"oblo/internal/apperror"
 	"oblo/internal/auth"
+	"oblo/internal/photo"
 )
 
 const (
 	maxJSONBodyBytes = 64 << 10
-	// maxUploadBodyBytes is a 10 MiB photo and the other form fields.
-	maxUploadBodyBytes = 10<<20 + maxJSONBodyBytes
+	// maxUploadBodyBytes is the largest photo and the other form fields.
+	maxUploadBodyBytes = photo.MaxByteCount + maxJSONBodyBytes
 	requestTimeout     = 15 * time.Second
 	// UploadTimeout allows for a photo over a weak mobile connection.
 	UploadTimeout    = 2 * time.Minute

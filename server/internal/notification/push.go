@@ -9,10 +9,11 @@ import (
 	"oblo/api"
 	"oblo/internal/db"
 	"oblo/internal/i18n"
+	"oblo/internal/slot"
 )
 
 func (s *Service) sendPush(ctx context.Context, row db.ClaimNotificationsRow) error {
-	push, err := renderPush(row)
+	push, err := s.renderPush(row)
 	if err != nil {
 		return err
 	}
@@ -20,10 +21,10 @@ func (s *Service) sendPush(ctx context.Context, row db.ClaimNotificationsRow) er
 }
 
 // renderPush writes row's text in the recipient's language and the building's timezone.
-func renderPush(row db.ClaimNotificationsRow) (Push, error) {
+func (s *Service) renderPush(row db.ClaimNotificationsRow) (Push, error) {
 	language := api.Language(row.Language)
 	translator := i18n.NewTranslator(language)
-	values, err := buildTextValues(row, translator)
+	values, err := s.buildTextValues(row, translator)
 	if err != nil {
 		return Push{}, err
 	}
@@ -44,30 +45,23 @@ func renderPush(row db.ClaimNotificationsRow) (Push, error) {
 	}, nil
 }
 
-func buildTextValues(row db.ClaimNotificationsRow, translator i18n.Translator) (i18n.Values, error) {
+func (s *Service) buildTextValues(row db.ClaimNotificationsRow, translator i18n.Translator) (i18n.Values, error) {
 	var content details
 	if err := json.Unmarshal(row.Details, &content); err != nil {
 		return nil, fmt.Errorf("decode details: %w", err)
 	}
 	values := i18n.Values{"Building": row.BuildingName, "Room": row.RoomName, "Reason": content.Reason}
 	if row.StartAt != nil {
-		location, err := time.LoadLocation(row.Timezone)
+		location, err := s.locations.Load(row.Timezone)
 		if err != nil {
-			return nil, fmt.Errorf("load timezone %q: %w", row.Timezone, err)
+			return nil, err
 		}
-		start, end := row.StartAt.In(location), row.EndAt.In(location)
-		endMinute := getMinuteOfDay(end)
-		if end.Day() != start.Day() {
-			endMinute += 24 * 60
-		}
-		values["Date"] = translator.FormatDate(start)
-		values["Start"] = formatMinuteOfDay(getMinuteOfDay(start))
-		values["End"] = formatMinuteOfDay(endMinute)
+		values["Date"] = translator.FormatDate(row.StartAt.In(location))
+		setClockTimes(values, slot.GetClockRange(slot.Interval{Start: *row.StartAt, End: *row.EndAt}, location))
 	}
 	if fixedTime := content.FixedTime; fixedTime != nil {
-		values["Weekday"] = translator.FormatWeekday(time.Weekday(fixedTime.Weekday % 7))
-		values["Start"] = formatMinuteOfDay(fixedTime.StartMinute)
-		values["End"] = formatMinuteOfDay(fixedTime.StartMinute + fixedTime.DurationMin)
+		values["Weekday"] = translator.FormatWeekday(time.Weekday(fixedTime.Weekday % slot.DaysPerWeek))
+		setClockTimes(values, slot.ClockRange{StartMin: fixedTime.StartMinute, EndMin: fixedTime.StartMinute + fixedTime.DurationMin})
 	}
 	if fault := content.Fault; fault != nil {
 		values["Appliance"] = fault.ApplianceName
@@ -76,10 +70,6 @@ func buildTextValues(row db.ClaimNotificationsRow, translator i18n.Translator) (
 	return values, nil
 }
 
-func getMinuteOfDay(instant time.Time) int {
-	return instant.Hour()*60 + instant.Minute()
-}
-
-func formatMinuteOfDay(minute int) string {
-	return fmt.Sprintf("%02d:%02d", minute/60, minute%60)
+func setClockTimes(values i18n.Values, clockRange slot.ClockRange) {
+	values["Start"], values["End"] = slot.FormatClockTime(clockRange.StartMin), slot.FormatClockTime(clockRange.EndMin)
 }

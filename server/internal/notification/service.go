@@ -14,6 +14,7 @@ import (
 	"oblo/internal/clock"
 	"oblo/internal/db"
 	"oblo/internal/mail"
+	"oblo/internal/slot"
 )
 
 // Dependencies are the collaborators of a Service. Mailer and SupportEmail serve the support queue only.
@@ -32,6 +33,7 @@ type Service struct {
 	gateway      PushGateway
 	mailer       mail.Mailer
 	supportEmail string
+	locations    slot.LocationCache
 
 	// Each queue has senders of its own, so that a waitlist alert never waits behind reminders.
 	immediateQueue *queue

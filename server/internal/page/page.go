@@ -75,3 +75,15 @@ func Map[Row, Item any](rows []Row, toItem func(Row) Item) []Item {
 	}
 	return items
 }
+
+// MapWithError is Map for a conversion that can fail. It returns the first error.
+func MapWithError[Row, Item any](rows []Row, toItem func(Row) (Item, error)) ([]Item, error) {
+	items := make([]Item, len(rows))
+	for index, row := range rows {
+		var err error
+		if items[index], err = toItem(row); err != nil {
+			return nil, err
+		}
+	}
+	return items, nil
+}
