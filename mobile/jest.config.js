@@ -1,3 +1,6 @@
+// The phone under test is far from its building in Zurich, whatever the machine's own timezone.
+process.env.TZ = 'America/Los_Angeles';
+
 // Packages that publish ES modules or Flow, by name prefix.
 const UNTRANSPILED_PACKAGES = [
   'react-native',

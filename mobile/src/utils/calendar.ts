@@ -2,6 +2,7 @@ import { addDays } from 'date-fns/addDays';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
+import { getTimezoneOffset } from 'date-fns-tz/getTimezoneOffset';
 
 // A local date is 'YYYY-MM-DD' in a building's timezone, and a week is 'YYYY-Www'. Both sort as text.
 
@@ -12,13 +13,22 @@ export const MINUTE_MS = 60_000;
 
 const LOCAL_DATE_PATTERN = 'yyyy-MM-dd';
 
+/**
+ * Returns the wall clock of `timezone` as 'YYYY-MM-DDTHH:MM…'. Only the offset comes from `formatInTimeZone`:
+ * its other fields pass through the phone's timezone, and are an hour off inside that zone's DST gap.
+ */
+function formatWallClock(instant: Instant, timezone: string): string {
+  const offsetMs = getTimezoneOffset(formatInTimeZone(instant, timezone, 'xxx'));
+  return new Date(new Date(instant).getTime() + offsetMs).toISOString();
+}
+
 export function getLocalDate(instant: Instant, timezone: string): string {
-  return formatInTimeZone(instant, timezone, LOCAL_DATE_PATTERN);
+  return formatWallClock(instant, timezone).slice(0, 10);
 }
 
 /** Returns the 24-hour time of `instant` in `timezone`, such as '10:08'. */
 export function getLocalTime(instant: Instant, timezone: string): string {
-  return formatInTimeZone(instant, timezone, 'HH:mm');
+  return formatWallClock(instant, timezone).slice(11, 16);
 }
 
 export function addLocalDays(localDate: string, dayCount: number): string {
