@@ -25,7 +25,7 @@ function isPhotoError(error: Error | null): boolean {
 }
 
 export function useFaultReportForm(roomId: string) {
-  const id = useClientId();
+  const addClientId = useClientId();
   const [isSent, setSent] = useState(false);
   const form = useForm<FaultReportValues>({
     defaultValues: { target: null, category: null, description: '', photo: null },
@@ -41,14 +41,15 @@ export function useFaultReportForm(roomId: string) {
 
   function submitReport({ target, category, description, photo }: FaultReportValues): void {
     if (target === null || category === null) return;
-    submit({
-      id,
-      roomId,
-      applianceId: target === ROOM_TARGET ? undefined : target,
-      category,
-      description: description.trim(),
-      photo: photo?.formPart,
-    });
+    submit(
+      addClientId({
+        roomId,
+        applianceId: target === ROOM_TARGET ? undefined : target,
+        category,
+        description: description.trim(),
+        photo: photo?.formPart,
+      }),
+    );
   }
 
   return {

@@ -23,7 +23,7 @@ function proposeFirstSlot(room: Room) {
 
 /** The state of a fixed-time request. Another `room` proposes its own times and keeps what was entered. */
 export function useFixedTimeForm(room: Room, onSent: () => void) {
-  const requestId = useClientId();
+  const addClientId = useClientId();
   const [chosenWeekday, setWeekday] = useState<number>();
   const { control, formState, handleSubmit, setError, setValue } = useForm({
     values: { ...proposeFirstSlot(room), note: '' },
@@ -44,14 +44,15 @@ export function useFixedTimeForm(room: Room, onSent: () => void) {
     if (!range) return;
     const error = findRangeError(room, range);
     if (error) return setError(error.field, { message: error.message }, { shouldFocus: true });
-    write.submit({
-      id: requestId,
-      roomId: room.id,
-      weekday,
-      startTime: convertMinutesToTime(range.start),
-      durationMin: range.end - range.start,
-      note: note.trim(),
-    });
+    write.submit(
+      addClientId({
+        roomId: room.id,
+        weekday,
+        startTime: convertMinutesToTime(range.start),
+        durationMin: range.end - range.start,
+        note: note.trim(),
+      }),
+    );
   });
 
   return {

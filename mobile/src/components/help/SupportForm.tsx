@@ -14,7 +14,7 @@ import { Button, FormTextField, Notice, SheetContent, SheetDiscardGuard, WriteBu
 export function SupportForm({ onClose }: { onClose: () => void }) {
   const t = useTranslation();
   const email = useMe().data?.email;
-  const id = useClientId();
+  const addClientId = useClientId();
   const [isSent, setSent] = useState(false);
   const { control, handleSubmit, formState } = useForm({ defaultValues: { text: '' } });
   const write = useWrite({ write: createSupportMessage, onSuccess: () => setSent(true) });
@@ -37,7 +37,7 @@ export function SupportForm({ onClose }: { onClose: () => void }) {
         <WriteButton
           label={t('help.support.send')}
           write={write}
-          onPress={handleSubmit(({ text }) => write.submit({ id, text: text.trim() }))}
+          onPress={handleSubmit(({ text }) => write.submit(addClientId({ text: text.trim() })))}
         />
       }
     >
