@@ -1,5 +1,6 @@
 import { queryOptions, useQuery, useQueryClient, type QueryClient } from '@tanstack/react-query';
 
+import { hasErrorCode } from '../api/apiError';
 import { getBooking, listBookings } from '../api/bookings';
 import { fetchAllPages } from '../api/pagination';
 import type { Booking } from '../api/types';
@@ -24,7 +25,9 @@ export function useBooking(bookingId: string) {
   const detail = useQuery(createBookingQuery(bookingId));
   const listedBooking = upcomingBookings.data?.find(({ id }) => id === bookingId);
   const isListNewer = upcomingBookings.dataUpdatedAt > detail.dataUpdatedAt;
-  const data = isListNewer ? (listedBooking ?? detail.data) : detail.data;
+  // A user who has left the building may no longer read the booking, and its cached state is wrong.
+  const detailBooking = hasErrorCode(detail.error, 'not_found', 'forbidden') ? undefined : detail.data;
+  const data = isListNewer ? (listedBooking ?? detailBooking) : detailBooking;
   return { data, error: detail.error, refetch: detail.refetch };
 }
 
