@@ -4,7 +4,7 @@ import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
-import { useColorScheme } from 'react-native';
+import { AppState, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
 
@@ -12,7 +12,7 @@ import { setApiUrl } from './api/httpClient';
 import { AppShell } from './components/app/AppShell';
 import { AdaptersContext } from './context/AdaptersContext';
 import { restoreLocalState } from './context/localState';
-import { createQueryClient, persistOptions } from './context/queryCache';
+import { cachePersister, createQueryClient, persistOptions } from './context/queryCache';
 import type { DeviceAdapters } from './device/adapters';
 import { darkTheme, fontAssets, lightTheme } from './theme';
 
@@ -36,6 +36,12 @@ function StartupGate({ adapters, apiUrl }: AppProps) {
 export function App({ adapters, apiUrl }: AppProps) {
   const [queryClient] = useState(createQueryClient);
   const theme = useColorScheme() === 'dark' ? darkTheme : lightTheme;
+
+  // An app leaves the active state before the user or the system kills it.
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', cachePersister.flushPendingSave);
+    return () => subscription.remove();
+  }, []);
   return (
     <GestureHandlerRootView style={{ flex: 1, backgroundColor: theme.colors.background }}>
       <AdaptersContext value={adapters}>

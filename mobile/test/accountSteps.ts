@@ -42,7 +42,7 @@ export function createAccountRoutes(initialAccount: User = buildUser()): Routes 
   };
 }
 
-/** Returns everything in AsyncStorage, once the throttled cache save has run. */
+/** Returns everything in AsyncStorage, once the delayed cache save has run. */
 export async function readStorage() {
   await advanceTime(2500);
   return JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));

@@ -33,6 +33,11 @@ function createDefaultRoutes(): Routes {
   };
 }
 
+/** The reply to a request that reaches the server and whose answer does not reach the app. */
+export function loseReply(): never {
+  throw new AxiosError('timeout exceeded', AxiosError.ECONNABORTED);
+}
+
 /** Answers the app's real HTTP client in place of the network. */
 class FakeServer {
   private routes: Routes = {};

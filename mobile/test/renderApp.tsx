@@ -1,5 +1,4 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { act, render, screen, userEvent } from '@testing-library/react-native';
 
 import { App } from '../src/App';
@@ -9,7 +8,7 @@ import { useAuthStore } from '../src/context/authStore';
 import type { createPersistedStore } from '../src/context/createPersistedStore';
 import { useLanguageStore } from '../src/context/languageStore';
 import { setOnline } from '../src/context/networkStore';
-import { persistOptions, serializeCache } from '../src/context/queryCache';
+import { cachePersister } from '../src/context/queryCache';
 import { useServerClockStore } from '../src/context/serverClock';
 import { phoneAdapters } from '../src/device/phoneAdapters';
 import { navigationRef } from '../src/navigation/stack';
@@ -22,12 +21,7 @@ import { FakeSocket } from './fakeSocket';
 import { CURRENT_TIME } from './fixtures';
 import { keychain } from './nativeModules';
 
-export const API_URL = 'https://oblo.test';
-
-export const QUERY_CACHE_KEY = 'oblo.queryCache';
-
-/** Longer than the interval at which the query cache is saved. */
-const CACHE_SAVE_DELAY_MS = 2500;
+const API_URL = 'https://oblo.test';
 
 const PERSISTED_STORES = [
   useAccountStore,
@@ -56,12 +50,6 @@ async function resetMemory() {
   useAuthStore.setState(useAuthStore.getInitialState());
   usePermissionStore.setState(usePermissionStore.getInitialState());
   for (const store of PERSISTED_STORES) store.setState(store.getInitialState());
-  // A persister throttles by the clock, so one that saved in an earlier test would wait for that test's time.
-  persistOptions.persister = createAsyncStoragePersister({
-    storage: AsyncStorage,
-    key: QUERY_CACHE_KEY,
-    serialize: serializeCache,
-  });
   fakeAppState.reset();
   setOnline(true);
   hideToast();
@@ -78,8 +66,9 @@ export async function launchApp() {
   for (let round = 0; round < 4; round += 1) await advanceTime(10);
 }
 
+/** Sends the app to the background and ends it there, with no time for any timeout to run. */
 export async function killApp() {
-  await advanceTime(CACHE_SAVE_DELAY_MS);
+  await act(() => fakeAppState.setState('background'));
   await screen.unmount();
 }
 
@@ -99,9 +88,7 @@ beforeEach(async () => {
   FakeSocket.instances = [];
   fakeServer.reset();
   keychain.clear();
+  await cachePersister.removeClient();
   await AsyncStorage.clear();
   await resetMemory();
 });
-
-// A throttled cache save that is still waiting would otherwise write into the next test's storage.
-afterEach(() => advanceTime(CACHE_SAVE_DELAY_MS));

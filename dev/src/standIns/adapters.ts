@@ -11,7 +11,7 @@ export const browserAdapters: DeviceAdapters = {
   photos: browserPhotos,
   // A browser cannot set headers on a WebSocket; the dev server takes the token from the subprotocol.
   socket: { open: (url, token) => new WebSocket(url, [token]) },
-  haptics: { confirm: () => undefined, alert: () => undefined },
+  screenReader: { focusView: () => undefined },
   // Desktop browsers have no share sheet.
   sharing: { copyText, shareText: copyText },
 };

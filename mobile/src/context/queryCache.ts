@@ -1,9 +1,8 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { QueryClient, type DehydratedState } from '@tanstack/react-query';
 import type { PersistedClient, PersistQueryClientProviderProps } from '@tanstack/react-query-persist-client';
 
 import { addLocalDays, getIsoWeek, getLocalDate } from '../utils/calendar';
+import { createCachePersister } from './cachePersister';
 import { getServerTime } from './serverClock';
 
 /** The first element of every query key. A schedule's key is `['schedule', roomId, week]`. */
@@ -26,6 +25,9 @@ declare module '@tanstack/react-query' {
 }
 
 type StoredQuery = DehydratedState['queries'][number];
+
+/** Raise it when a query's data changes its shape; a cache of another version is discarded at launch. */
+const CACHE_FORMAT_VERSION = '1';
 
 const STALE_TIME_MS = 30_000;
 
@@ -78,12 +80,11 @@ export function serializeCache(client: PersistedClient): string {
   return JSON.stringify({ ...client, clientState: { queries, mutations: [] } });
 }
 
+export const cachePersister = createCachePersister(serializeCache);
+
 export const persistOptions: PersistQueryClientProviderProps['persistOptions'] = {
-  persister: createAsyncStoragePersister({
-    storage: AsyncStorage,
-    key: 'oblo.queryCache',
-    serialize: serializeCache,
-  }),
+  persister: cachePersister,
+  buster: CACHE_FORMAT_VERSION,
   maxAge: Infinity,
   dehydrateOptions: {
     shouldDehydrateQuery: (query) => query.state.data !== undefined && query.queryKey[0] !== 'transient',

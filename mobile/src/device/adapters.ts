@@ -1,3 +1,5 @@
+import type { HostInstance } from 'react-native';
+
 import type { NotificationAdapter } from './notificationAdapter';
 
 export type TokenStore = {
@@ -22,9 +24,9 @@ export type PhotoAdapter = {
   pick: () => Promise<PickedPhoto | null>;
 };
 
-export type HapticsAdapter = {
-  confirm: () => void;
-  alert: () => void;
+export type ScreenReaderAdapter = {
+  /** Moves the focus of VoiceOver or TalkBack to `view`. */
+  focusView: (view: HostInstance) => void;
 };
 
 export type SharingAdapter = {
@@ -38,6 +40,6 @@ export type DeviceAdapters = {
   notifications: NotificationAdapter;
   socket: SocketAdapter;
   photos: PhotoAdapter;
-  haptics: HapticsAdapter;
+  screenReader: ScreenReaderAdapter;
   sharing: SharingAdapter;
 };

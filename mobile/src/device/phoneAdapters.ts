@@ -1,6 +1,5 @@
 import { setStringAsync } from 'expo-clipboard';
-import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
-import { Share } from 'react-native';
+import { AccessibilityInfo, Share } from 'react-native';
 
 import type { DeviceAdapters } from './adapters';
 import { phoneNotifications } from './phoneNotifications';
@@ -13,10 +12,7 @@ export const phoneAdapters: DeviceAdapters = {
   notifications: phoneNotifications,
   socket: phoneSocket,
   photos: phonePhotos,
-  haptics: {
-    confirm: () => void notificationAsync(NotificationFeedbackType.Success),
-    alert: () => void notificationAsync(NotificationFeedbackType.Warning),
-  },
+  screenReader: { focusView: (view) => AccessibilityInfo.sendAccessibilityEvent(view, 'focus') },
   sharing: {
     async copyText(text) {
       await setStringAsync(text);

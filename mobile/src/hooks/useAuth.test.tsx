@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { readStorage, renderTab, signIn } from '../../test/accountSteps';
-import { fakeServer } from '../../test/fakeServer';
+import { fakeServer, loseReply } from '../../test/fakeServer';
 import { buildAppliance, buildBooking, buildUser } from '../../test/fixtures';
 import { keychain } from '../../test/nativeModules';
 import { nativeNotifications } from '../../test/nativeNotifications';
@@ -107,6 +107,14 @@ describe.each([
     await confirmAction(label);
     await expireToken();
     await sendReply(null);
+
+    expect(await readStorage()).not.toMatch(ACCOUNT_DATA);
+  });
+
+  test('clears the phone when its answer is lost and the token is then refused', async () => {
+    fakeServer.setRoutes({ [route]: loseReply });
+    await confirmAction(label);
+    await expireToken();
 
     expect(await readStorage()).not.toMatch(ACCOUNT_DATA);
   });

@@ -1,7 +1,7 @@
-import * as Haptics from 'expo-haptics';
 import { useEffect } from 'react';
 
 import { showToast } from '../components/ui';
+import { playConfirmationHaptic } from '../device/haptics';
 import { translate } from '../locales';
 import { isUnseenFinish } from '../timers/timer';
 import { takeUnseenFinishedTimers, useTimerStore } from '../timers/timerStore';
@@ -20,7 +20,7 @@ export function useFinishAnnouncements(): void {
       translate('session.timer.done', { appliance: timer.applianceName }),
     );
     if (messages.length === 0) return;
-    void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success);
+    playConfirmationHaptic();
     showToast(messages.join('\n'));
   }, [hasUnseenFinish, isForeground, timers]);
 }

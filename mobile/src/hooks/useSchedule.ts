@@ -4,7 +4,7 @@ import { hasErrorCode } from '../api/apiError';
 import { createBooking } from '../api/bookings';
 import { getSchedule } from '../api/schedule';
 import type { Booking, Schedule, Slot } from '../api/types';
-import { useAdapters } from '../context/AdaptersContext';
+import { playConfirmationHaptic } from '../device/haptics';
 import { findSlot } from '../schedule/slots';
 import { useBookingWrite } from './useBookings';
 
@@ -37,12 +37,11 @@ function addToUsage(schedule: Schedule, booking: Booking): Schedule {
 
 export function useBookSlot(schedule: Schedule, { start }: Slot, onBooked: (booking: Booking) => void) {
   const queryClient = useQueryClient();
-  const { haptics } = useAdapters();
   const { roomId, week } = schedule;
   return useBookingWrite({
     write: () => createBooking({ roomId, start }),
     onSuccess: (booking) => {
-      haptics.confirm();
+      playConfirmationHaptic();
       updateCachedSlot(queryClient, schedule, start, {
         state: 'mine',
         bookable: false,

@@ -1,8 +1,7 @@
-import * as Haptics from 'expo-haptics';
-
 import { checkIn, reclaimBooking } from '../api/bookings';
 import type { Booking } from '../api/types';
 import { useIsOnline } from '../context/networkStore';
+import { playConfirmationHaptic } from '../device/haptics';
 import { findSuggestedDryer, getBookingTimers } from '../timers/bookingTimers';
 import {
   canCancelBooking,
@@ -56,7 +55,7 @@ export function useCheckIn(bookingId: string, { onSuccess, onError }: CheckInCal
     write: (mode: 'check_in' | 'reclaim') =>
       mode === 'reclaim' ? reclaimBooking(bookingId) : checkIn(bookingId),
     onSuccess: () => {
-      void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success);
+      playConfirmationHaptic();
       onSuccess?.();
     },
     onError,

@@ -1,47 +1,59 @@
 import { NavigationContainer } from '@react-navigation/native';
-import { useQueryClient } from '@tanstack/react-query';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 
-import { useAdapters } from '../../context/AdaptersContext';
-import { useAuthStore, useIsSignedIn } from '../../context/authStore';
+import { useIsSignedIn } from '../../context/authStore';
+import { useIsOnline } from '../../context/networkStore';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useRefusedTokenCleanup } from '../../hooks/useAuth';
 import { useConnectionMonitor } from '../../hooks/useConnectionMonitor';
+import { useTranslation } from '../../locales';
 import { RootNavigator } from '../../navigation/RootNavigator';
 import { navigationRef } from '../../navigation/stack';
 import { useAppTheme } from '../../theme';
-import { NotificationCoordinator } from '../session/NotificationCoordinator';
+import { PermissionExplanationSheet } from '../session/PermissionExplanationSheet';
 import { useHasOpenSheet } from '../ui/sheetStack';
 import { ToastHost } from '../ui/Toast';
 import { ErrorBoundary } from './ErrorBoundary';
+import { NotificationCoordinator } from './NotificationCoordinator';
 import { SignedInServices } from './SignedInServices';
+
+function ScreensAndSheets() {
+  const hasOpenSheet = useHasOpenSheet();
+  return (
+    <Portal.Host>
+      {/* Fabric would flatten this view while it is not hidden, and move the native stack at each sheet. */}
+      <View collapsable={false} aria-hidden={hasOpenSheet} style={styles.fill}>
+        <RootNavigator />
+      </View>
+      <PermissionExplanationSheet />
+    </Portal.Host>
+  );
+}
 
 /** The app once its local data has loaded. */
 export function AppShell() {
+  const t = useTranslation();
   const theme = useAppTheme();
-  const queryClient = useQueryClient();
-  const { tokenStore } = useAdapters();
   const isSignedIn = useIsSignedIn();
-  const isTokenExpired = useAuthStore((state) => state.isExpired);
-  const hasOpenSheet = useHasOpenSheet();
-
+  const isOnline = useIsOnline();
   useConnectionMonitor();
+  useRefusedTokenCleanup();
+  useAnnouncement(isSignedIn && !isOnline ? t('common.offline.banner') : undefined);
+
   useEffect(() => SplashScreen.hide(), []);
-  useEffect(() => {
-    if (isTokenExpired) void tokenStore.clear();
-  }, [isTokenExpired, tokenStore]);
 
   return (
-    <ErrorBoundary onRetry={() => void queryClient.invalidateQueries({ refetchType: 'all' })}>
+    <ErrorBoundary>
       <NavigationContainer ref={navigationRef} theme={theme.navigation} documentTitle={{ enabled: false }}>
-        <Portal.Host>
-          <View aria-hidden={hasOpenSheet} style={styles.fill}>
-            <RootNavigator />
-          </View>
-          {isSignedIn && <SignedInServices />}
-          {isSignedIn && <NotificationCoordinator />}
-        </Portal.Host>
+        {/* A screen's error stops here, so that timers are still synced and announced. */}
+        <ErrorBoundary>
+          <ScreensAndSheets />
+        </ErrorBoundary>
+        {isSignedIn && <SignedInServices />}
+        {isSignedIn && <NotificationCoordinator />}
         <ToastHost />
       </NavigationContainer>
     </ErrorBoundary>

@@ -1,12 +1,24 @@
-import { Component, type ReactNode } from 'react';
+import { useQueryClient } from '@tanstack/react-query';
+import { Component, useTransition, type ReactNode } from 'react';
 
 import { useTranslation } from '../../locales';
 import { Button, EmptyState, Screen } from '../ui';
 
 function RecoveryScreen({ onRetry }: { onRetry: () => void }) {
   const t = useTranslation();
+  const queryClient = useQueryClient();
+  const [isRefetching, startRefetch] = useTransition();
+
+  function refetchAndRetry(): void {
+    // Cached data may have caused the error, and would cause it again.
+    startRefetch(() => queryClient.invalidateQueries({ refetchType: 'all' }).then(onRetry));
+  }
+
   return (
-    <Screen hidesOfflineBanner footer={<Button label={t('common.recovery.action')} onPress={onRetry} />}>
+    <Screen
+      hidesOfflineBanner
+      footer={<Button label={t('common.recovery.action')} loading={isRefetching} onPress={refetchAndRetry} />}
+    >
       <EmptyState
         icon="washing-machine-alert"
         tone="warning"
@@ -17,22 +29,16 @@ function RecoveryScreen({ onRetry }: { onRetry: () => void }) {
   );
 }
 
-type ErrorBoundaryProps = { children: ReactNode; onRetry: () => void };
-
 /** Shows the recovery screen after a render error. Timers and their notifications live outside React and go on. */
-export class ErrorBoundary extends Component<ErrorBoundaryProps, { hasError: boolean }> {
+export class ErrorBoundary extends Component<{ children: ReactNode }, { hasError: boolean }> {
   override state = { hasError: false };
 
   static getDerivedStateFromError() {
     return { hasError: true };
   }
 
-  private readonly retryRender = () => {
-    this.props.onRetry();
-    this.setState({ hasError: false });
-  };
-
   override render() {
-    return this.state.hasError ? <RecoveryScreen onRetry={this.retryRender} /> : this.props.children;
+    if (!this.state.hasError) return this.props.children;
+    return <RecoveryScreen onRetry={() => this.setState({ hasError: false })} />;
   }
 }

@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { AppState, Platform } from 'react-native';
+import { Platform } from 'react-native';
 
 import { fakeServer } from '../../../test/fakeServer';
 import { FakeSocket } from '../../../test/fakeSocket';
@@ -22,10 +22,6 @@ async function acceptSocket() {
   await act(() => FakeSocket.getLatest().acceptConnection());
   await advanceTime(10);
 }
-
-beforeEach(() => {
-  jest.mocked(AppState.addEventListener).mockClear();
-});
 
 describe('the socket', () => {
   test('carries the token in a header, not in its URL', async () => {

@@ -3,7 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { fakeServer } from '../../../test/fakeServer';
 import { buildRoom } from '../../../test/fixtures';
-import { advanceTime, killApp, launchApp, QUERY_CACHE_KEY, user } from '../../../test/renderApp';
+import { advanceTime, killApp, launchApp, user } from '../../../test/renderApp';
 import {
   buildBookingAt,
   moveClock,
@@ -20,6 +20,7 @@ import {
 } from '../../../test/sessionSteps';
 import { getButton, goOffline, pressControl, queryButton, skipMinutes } from '../../../test/steps';
 import { ApiError } from '../../api/apiError';
+import { QUERY_CACHE_KEY } from '../../context/cachePersister';
 import * as theme from '../../theme/themes';
 
 const RUNNING_WASHER = 'Washer 1, Done at 10:26';

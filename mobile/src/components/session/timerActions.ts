@@ -1,11 +1,10 @@
-import * as Haptics from 'expo-haptics';
-
+import { playConfirmationHaptic } from '../../device/haptics';
 import { explainPermissionOnce } from '../../timers/permissionStore';
 import type { TimerSubject } from '../../timers/timer';
 import { snoozeTimer, startTimer } from '../../timers/timerStore';
 
 function confirmStart(): void {
-  void Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Medium);
+  playConfirmationHaptic();
   explainPermissionOnce();
 }
 

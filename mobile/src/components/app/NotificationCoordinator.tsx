@@ -1,12 +1,11 @@
 import { useFinishAnnouncements } from '../../hooks/useFinishAnnouncements';
 import { useNotificationResponses } from '../../hooks/useNotificationResponses';
 import { useNotificationSync } from '../../hooks/useNotificationSync';
-import { PermissionExplanationSheet } from './PermissionExplanationSheet';
 
 /** Connects timers, alarms and bookings to the phone's notifications. Mounted once while signed in. */
 export function NotificationCoordinator() {
   useNotificationResponses();
   useFinishAnnouncements();
   useNotificationSync();
-  return <PermissionExplanationSheet />;
+  return null;
 }
