@@ -81,8 +81,8 @@ test('a conflict is resolved on the spot, and the request is then approved', asy
   await openSection(page, t, 'requests');
   await getButton(page, 'Tuesday, 09:00–11:00').click();
   await getButton(page, 'Approve').click();
-  await getButton(page, 'Cancel, Tue 19 Jan').click();
-  await getButton(page, 'Cancel booking').click();
+  await getButton(page, 'Cancel booking, Tue 19 Jan').click();
+  await page.getByRole('button', { name: 'Cancel booking', exact: true }).click();
   await getButton(page, 'Approve').click();
 
   await expect(page.getByRole('heading', { name: 'Approved' })).toBeVisible();

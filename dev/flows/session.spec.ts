@@ -61,7 +61,7 @@ test('a tenant who missed check-in while offline takes the slot back', async ({
   await scenario.tenant.bookSlot('2027-01-11 11:00');
   await clock.setTime('2027-01-11 11:10');
   const page = await openApp(scenario.tenant);
-  await getButton(page, 'Laundry A, Check in by 11:30').click();
+  await getButton(page, '11:00–13:00, Check in by 11:30').click();
   await expect(page.getByLabel('Washer 1, 45 min')).toBeVisible();
 
   await setOffline(page, true);
@@ -82,7 +82,7 @@ test('"+10 min" on the notification rings again ten minutes later', async ({
 }) => {
   await scenario.tenant.bookSlot('2027-01-11 09:00');
   const page = await openApp(scenario.tenant);
-  await getButton(page, 'Laundry A, Slot until 11:00').click();
+  await getButton(page, 'Checked in, Slot until 11:00').click();
   await getStartButton(page, t, 'Washer 1', 45).click();
   await clock.setTime('2027-01-11 10:30');
 
@@ -98,7 +98,7 @@ test("a phone in Los Angeles shows the building's day and times", async ({ scena
   await clock.setTime('2027-01-12 07:20');
   await scenario.tenant.bookSlot('2027-01-12 07:00');
   const page = await openApp(scenario.tenant, { timezoneId: 'America/Los_Angeles' });
-  await getButton(page, 'Laundry A, Slot until 09:00').click();
+  await getButton(page, 'Checked in, Slot until 09:00').click();
   await getStartButton(page, t, 'Washer 1', 45).click();
 
   await expect(page.getByText('Today, 07:00–09:00')).toBeVisible();

@@ -133,7 +133,7 @@ test('requests', async ({ scenario, openApp, t }) => {
   await expect(page.getByText(t('manage.requests.conflicts', { count: 2 }))).toBeVisible();
   await capture(page, 'manage-request-conflicts');
 
-  await getButton(page, t('bookings.cancel')).click();
+  await getButton(page, t('session.cancel.action')).click();
   await expect(page.getByRole('textbox', { name: t('manage.reason') })).toBeVisible();
   await capture(page, 'manage-booking-cancel');
 });

@@ -17,7 +17,7 @@ test('the report form', async ({ scenario, browser, openApp, t }) => {
   });
   const page = await openApp(scenario.tenant);
   await openReportScreen(page, t);
-  await expect(page.getByText(t('problems.reports.empty'))).toBeVisible();
+  await expect(page.getByRole('progressbar')).toBeHidden();
   await capture(page, 'problems-form-empty');
 
   await getButton(page, t('problems.send')).click();

@@ -7,11 +7,7 @@ const RUNNING_SLOT = '2027-01-11 09:00';
 const NEXT_SLOT = '2027-01-11 11:00';
 
 /** Opens the booking that Schedule's summary shows. */
-async function openSummary(
-  page: Page,
-  t: Translate,
-  name: string | RegExp = /^Laundry A, .*\d\d:\d\d$|\d, .*: Laundry A$/,
-) {
+async function openSummary(page: Page, t: Translate, name: string | RegExp = t('bookings.phases.running')) {
   await page.getByRole('button', { name }).first().click();
   await expect(getButton(page, t('common.back'))).toBeVisible();
 }
@@ -39,10 +35,10 @@ async function startSession({ tenant, neighbour, getAppliance }: Scenario) {
 test('before check-in', async ({ scenario, clock, openApp, t }) => {
   await scenario.tenant.bookSlot(NEXT_SLOT);
   const page = await openApp(scenario.tenant);
-  await expect(page.getByText(t('session.summary.next', { room: 'Laundry A' }))).toBeVisible();
+  await expect(page.getByText(t('session.summary.next'))).toBeVisible();
   await captureScreen(page, 'session-summary-next');
 
-  await openSummary(page, t);
+  await openSummary(page, t, t('session.summary.next'));
   await page.getByRole('button', { name: t('session.alarm.title') }).click();
   await page.getByRole('radio').nth(2).click();
   await captureSheet(page, 'session-alarm');
@@ -60,7 +56,7 @@ test('before check-in', async ({ scenario, clock, openApp, t }) => {
   ).toBeVisible();
   await captureScreen(page, 'session-summary-check-in');
 
-  await openSummary(page, t);
+  await openSummary(page, t, t('session.summary.checkInBy', { time: '11:30' }));
   await clock.setTime('2027-01-11 11:04');
   await setOffline(page, true);
   await expect(page.getByText(t('session.status.notCheckedIn', { closes: '11:30' }))).toBeVisible();
@@ -70,7 +66,7 @@ test('before check-in', async ({ scenario, clock, openApp, t }) => {
 test('cancelling', async ({ scenario, openApp, t }) => {
   await scenario.tenant.bookSlot('2027-01-15 09:00');
   const page = await openApp(scenario.tenant);
-  await openSummary(page, t);
+  await openSummary(page, t, t('session.summary.next'));
   await expect(page.getByText('Washer 1')).toBeVisible();
   await captureScreen(page, 'session-days-ahead');
 

@@ -75,7 +75,8 @@ test('the only manager', async ({ scenario, openApp, t }) => {
   await getButton(page, t('settings.leave.action')).click();
   await expect(page.getByRole('heading', { name: t('settings.leave.title') })).toBeVisible();
   await getButton(page, t('settings.leave.action')).click();
-  await expect(page.getByText(t('errors.only_manager'))).toBeVisible();
+  await expect(getButton(page, t('settings.inviteManager'))).toBeVisible();
+  await expect(page.getByRole('dialog', { includeHidden: true })).toHaveCount(1);
   await capture(page, 'settings-leave-only-manager');
 });
 

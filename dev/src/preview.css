@@ -7,6 +7,10 @@ body:not(:has(.desktop)) :focus {
   outline: none;
 }
 
+::selection {
+  background: light-dark(#8fdad8, #13666b);
+}
+
 .desktop {
   display: flex;
   flex: 1;

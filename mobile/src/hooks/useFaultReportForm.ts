@@ -4,7 +4,9 @@ import { useForm } from 'react-hook-form';
 import { hasErrorCode } from '../api/apiError';
 import { createFault } from '../api/faults';
 import type { Schema } from '../api/types';
+import { showToast } from '../components/ui';
 import type { PickedPhoto } from '../device/adapters';
+import { translate } from '../locales';
 import { describeError } from '../utils/describeError';
 import { useClientId } from './useClientId';
 import { useWrite } from './useWrite';
@@ -55,8 +57,10 @@ export function useFaultReportForm(roomId: string) {
   return {
     form,
     isSent,
-    hasFieldErrors: Object.keys(form.formState.errors).length > 0,
+
     write: { isPending, error: isPhotoError(error) ? null : error },
-    submitForm: () => void form.handleSubmit(submitReport)(),
+    // The field with the error can be scrolled out of view.
+    submitForm: () =>
+      void form.handleSubmit(submitReport, () => showToast(translate('problems.checkFields')))(),
   };
 }

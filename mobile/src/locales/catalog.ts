@@ -15,8 +15,10 @@ export const translations: Record<Language, Translation<typeof en>> = { de, fr, 
 
 export const i18n = new I18n(translations, { defaultLocale: 'en', enableFallback: true });
 
-// French uses the singular for 0 as well.
-i18n.pluralization.register('fr', (_i18n, count) => [count < 2 ? 'one' : 'other']);
+// French uses the singular for 0 as well, unless a text has a `zero` form.
+i18n.pluralization.register('fr', (_i18n, count) =>
+  count === 0 ? ['zero', 'one'] : [count < 2 ? 'one' : 'other'],
+);
 
 export function createTranslator(language: Language): Translate {
   return (key, params) => i18n.t(key, { locale: language, ...params });

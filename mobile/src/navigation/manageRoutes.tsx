@@ -1,3 +1,4 @@
+import type { Schema } from '../api/types';
 import { withManagerMembership } from '../components/manage/withManagerMembership';
 import { BlocksScreen } from '../screens/manage/BlocksScreen';
 import { BuildingBookingsScreen } from '../screens/manage/BuildingBookingsScreen';
@@ -19,8 +20,8 @@ export type ManageParamList = {
   ManageNewRoom: BuildingParams;
   ManageRoom: BuildingParams & { roomId: string };
   ManageRoomSettings: BuildingParams & { roomId: string };
-  /** `opensForm` starts with the form for a new code. */
-  ManageInvitations: BuildingParams & { opensForm?: boolean };
+  /** `formRole` opens the form for a new code with that role. */
+  ManageInvitations: BuildingParams & { formRole?: Schema['Role'] };
   ManageMembers: BuildingParams;
   ManageRequests: BuildingParams;
   ManageFaults: BuildingParams;

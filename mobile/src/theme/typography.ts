@@ -31,3 +31,16 @@ export const textVariants = {
 } satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof textVariants;
+
+/** The mean width of a character of the display font, as a share of its size. */
+const CHARACTER_WIDTH_RATIO = 0.54;
+
+/** Estimates the width in points of `text` in a variant of the display font. */
+export function estimateTextWidth(text: string, variant: TextVariant): number {
+  return text.length * textVariants[variant].fontSize * CHARACTER_WIDTH_RATIO;
+}
+
+/** Like `estimateTextWidth`, for the longest part of `text` that cannot wrap. */
+export function estimateWordWidth(text: string, variant: TextVariant): number {
+  return Math.max(...text.split(/\s/).map((word) => estimateTextWidth(word, variant)));
+}

@@ -28,7 +28,7 @@ test.each([
   [{ ...THREE_DAYS, ...WHOLE_DAY }, 'Wed 13 Jan – Fri 15 Jan'],
   [{ ...THREE_DAYS, startTime: '15:00', endTime: '11:00' }, 'Wed 13 Jan, 15:00 – Fri 15 Jan, 11:00'],
 ])('%j reads "%s"', (period, expectedText) => {
-  expect(formatPeriod(period)).toBe(expectedText);
+  expect(formatPeriod(period).replaceAll('\u00a0', ' ')).toBe(expectedText);
 });
 
 test('a month that begins in the last week of the previous year has all its weeks', () => {

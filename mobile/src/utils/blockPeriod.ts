@@ -39,9 +39,11 @@ export function formatPeriod(period: BlockPeriod): string {
   if (period.date === period.endDate) {
     return `${firstDay}, ${coversWholeDays ? translate('manage.blocks.allDay') : formatTimeRange(period)}`;
   }
-  return coversWholeDays
-    ? `${firstDay} – ${lastDay}`
-    : `${firstDay}, ${period.startTime} – ${lastDay}, ${period.endTime}`;
+  const ends = coversWholeDays
+    ? [firstDay, lastDay]
+    : [`${firstDay}, ${period.startTime}`, `${lastDay}, ${period.endTime}`];
+  // No-break spaces inside each end make the text wrap at the dash.
+  return ends.map((end) => end.replaceAll(' ', '\u00a0')).join(' – ');
 }
 
 /** Lists the weeks, Monday to Sunday, that touch `month` ('YYYY-MM'). */

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useIsSignedIn } from '../../context/authStore';
 import { spacing } from '../../theme';
 import { AppText, FittedTitle, Screen, StackHeader } from '../ui';
 
@@ -21,9 +20,8 @@ export function EntryStep({
   footer,
   children,
 }: EntryStepProps) {
-  const isSignedIn = useIsSignedIn();
   return (
-    <Screen hidesOfflineBanner={!isSignedIn} header={header} footer={footer} contentStyle={styles.content}>
+    <Screen hidesOfflineBanner header={header} footer={footer} contentStyle={styles.content}>
       <View style={styles.intro}>
         <FittedTitle title={title} />
         <AppText variant="value" color="onSurfaceVariant">

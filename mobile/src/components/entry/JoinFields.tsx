@@ -27,6 +27,7 @@ export function JoinFields({ form: { control, setFocus }, asksForName, onSubmit 
             error={fieldState.error?.message}
             onChangeCode={field.onChange}
             autoCapitalize="characters"
+            keyboardType="ascii-capable"
             autoComplete="off"
             returnKeyType="next"
             submitBehavior="submit"

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import type { Booking } from '../../api/types';
 import { useIsOnline } from '../../context/networkStore';
+import { useActiveRoom } from '../../hooks/useActiveRoom';
 import { floorToMinute, useServerClockSelector } from '../../hooks/useClockSelector';
 import { useCheckIn, useSessionCountdown } from '../../hooks/useSession';
 import { useTranslation } from '../../locales';
@@ -9,25 +10,33 @@ import { formatSessionCountdown, formatSlot } from '../../timers/sessionFormat';
 import { isCheckedIn, type SessionPhase } from '../../timers/sessionPhase';
 import { getLocalTime } from '../../utils/calendar';
 import { describeError } from '../../utils/describeError';
+import { formatTimeRange, joinLabels } from '../../utils/format';
 import { AppText, Button, CountdownDial, IconAvatar, showToast } from '../ui';
 import { SummaryCard } from './SummaryCard';
 import { SMALL_DIAL_SIZE } from './TimerIndicators';
 
 type BookingCardProps = { booking: Booking; phase: SessionPhase };
 
+/** Returns the name of the booking's room, unless Schedule already shows that room. */
+function useOtherRoomName({ roomId, roomName }: Booking): string | undefined {
+  return useActiveRoom().room?.id === roomId ? undefined : roomName;
+}
+
 function CheckedInCard({ booking, phase }: BookingCardProps) {
   const t = useTranslation();
   const { countdown, level } = useSessionCountdown(booking);
+  const roomName = useOtherRoomName(booking);
   const isOverdue = phase === 'overtime';
   return (
     <SummaryCard
       bookingId={booking.id}
       emphasis="filled"
       leading={<CountdownDial size={SMALL_DIAL_SIZE} level={level} isRunning isOverdue={isOverdue} />}
-      title={booking.roomName}
-      subtitle={
-        isOverdue ? t('session.summary.overtime') : t('session.summary.slotUntil', { time: booking.endTime })
-      }
+      title={t(isOverdue ? 'bookings.phases.overtime' : 'bookings.phases.running')}
+      subtitle={joinLabels(
+        isOverdue ? t('session.summary.overtime') : t('session.summary.slotUntil', { time: booking.endTime }),
+        roomName,
+      )}
       trailing={
         <AppText variant="heading" color="onPrimary">
           {countdown && formatSessionCountdown(countdown)}
@@ -42,6 +51,8 @@ function CheckInCard({ booking }: { booking: Booking }) {
   const t = useTranslation();
   const navigation = useNavigation();
   const isOnline = useIsOnline();
+  const roomName = useOtherRoomName(booking);
+  const deadline = getLocalTime(booking.checkInClosesAt, booking.timezone);
   const write = useCheckIn(booking.id, {
     onSuccess: () => navigation.navigate('Booking', { bookingId: booking.id }),
     onError: (error) => showToast(describeError(error)),
@@ -51,10 +62,8 @@ function CheckInCard({ booking }: { booking: Booking }) {
       bookingId={booking.id}
       emphasis="tonal"
       leading={<IconAvatar icon="clock-check-outline" tone="primary" size={SMALL_DIAL_SIZE} />}
-      title={booking.roomName}
-      subtitle={t('session.summary.checkInBy', {
-        time: getLocalTime(booking.checkInClosesAt, booking.timezone),
-      })}
+      title={formatTimeRange(booking)}
+      subtitle={joinLabels(t('session.summary.checkInBy', { time: deadline }), roomName)}
       action={
         isOnline && (
           <Button
@@ -72,6 +81,7 @@ function CheckInCard({ booking }: { booking: Booking }) {
 export function BookingSummaryCard({ booking, phase }: BookingCardProps) {
   const t = useTranslation();
   const currentMinute = useServerClockSelector(floorToMinute);
+  const roomName = useOtherRoomName(booking);
   if (isCheckedIn(phase)) return <CheckedInCard booking={booking} phase={phase} />;
   if (phase === 'check_in_open') return <CheckInCard booking={booking} />;
 
@@ -88,9 +98,7 @@ export function BookingSummaryCard({ booking, phase }: BookingCardProps) {
         />
       }
       title={isMissed ? t('session.dial.no_show') : formatSlot(booking, currentMinute)}
-      subtitle={
-        isMissed ? t('session.summary.reclaimable') : t('session.summary.next', { room: booking.roomName })
-      }
+      subtitle={joinLabels(t(isMissed ? 'session.summary.reclaimable' : 'session.summary.next'), roomName)}
     />
   );
 }

@@ -1,5 +1,6 @@
 import { StyleSheet, TextInput, View } from 'react-native';
 
+import { useChangeAnnouncement } from '../../hooks/useAnnouncement';
 import { useTranslation } from '../../locales';
 import { spacing, textVariants, useAppTheme } from '../../theme';
 import { MAX_TIMER_MINUTES, MIN_TIMER_MINUTES, stepDuration } from '../../timers/timer';
@@ -16,6 +17,7 @@ export function DurationStepper({ text, onChangeText, onSubmit }: DurationSteppe
   const { colors, dark } = useAppTheme();
   const label = t('session.timer.duration');
   const minutes = Number(text) || 0;
+  useChangeAnnouncement(text);
 
   return (
     <View style={styles.row}>
@@ -58,13 +60,15 @@ export function DurationStepper({ text, onChangeText, onSubmit }: DurationSteppe
   );
 }
 
+// iOS misplaces the text of a single-line input that has a `lineHeight`.
+const { lineHeight: _lineHeight, ...countdownFont } = textVariants.display;
+
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   value: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.xxs },
   input: {
-    ...textVariants.display,
+    ...countdownFont,
     fontSize: FONT_SIZE,
-    lineHeight: 80,
     height: 80,
     padding: 0,
     textAlign: 'center',

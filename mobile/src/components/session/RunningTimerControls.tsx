@@ -42,6 +42,7 @@ export function RunningTimerControls({ timer, onRestart, onClose }: RunningTimer
         <View style={styles.countdown}>
           <TimerCountdown timer={timer} variant="hero" />
         </View>
+        <TimerEndNotice subject={timer} endsAt={getTimerEnd(timer)} />
         <View style={styles.extensions}>
           {EXTENSIONS_MIN.map((minutes) => (
             <Button
@@ -61,7 +62,6 @@ export function RunningTimerControls({ timer, onRestart, onClose }: RunningTimer
             {t('session.timer.maximumReached', { maximum: MAX_TIMER_MINUTES })}
           </AppText>
         )}
-        <TimerEndNotice subject={timer} endsAt={getTimerEnd(timer)} />
       </View>
     </SheetContent>
   );

@@ -1,11 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
-
 import type { Booking } from '../../api/types';
-import { type Session, useCheckIn } from '../../hooks/useSession';
+import { useCheckIn, type Session } from '../../hooks/useSession';
 import { useTranslation } from '../../locales';
 import { isCheckedIn } from '../../timers/sessionPhase';
 import { getLocalTime } from '../../utils/calendar';
 import { Button, WriteButton } from '../ui';
+import { BackToScheduleButton } from './BackToScheduleButton';
 
 /** The Check-out button only opens a sheet, and is disabled offline like the write behind it. */
 const IDLE_WRITE = { isPending: false, error: null };
@@ -25,7 +24,7 @@ function CheckInButton({ booking, mode }: { booking: Booking; mode: 'check_in' |
 
 function MainButton({ session, onCheckOut }: { session: Session; onCheckOut: () => void }) {
   const t = useTranslation();
-  const navigation = useNavigation();
+
   const { booking, phase } = session;
 
   if (phase === 'upcoming') {
@@ -46,13 +45,7 @@ function MainButton({ session, onCheckOut }: { session: Session; onCheckOut: () 
       />
     );
   }
-  return (
-    <Button
-      variant="tonal"
-      label={t('session.backToSchedule')}
-      onPress={() => navigation.navigate('Tabs', { screen: 'Schedule' }, { pop: true })}
-    />
-  );
+  return <BackToScheduleButton />;
 }
 
 type SessionActionsProps = { session: Session; onCheckOut: () => void; onCancel: () => void };

@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import { useIsOnline } from '../../context/networkStore';
 import type { Session } from '../../hooks/useSession';
-import { type Translate, useTranslation } from '../../locales';
+import { useTranslation, type Translate } from '../../locales';
 import { spacing } from '../../theme';
 import { getLocalTime } from '../../utils/calendar';
 import { AppText } from '../ui';
@@ -54,7 +54,7 @@ export function SessionStatus({ session }: { session: Session }) {
       variant="value"
       color={isUrgent ? 'warning' : 'onSurfaceVariant'}
       centered
-      aria-live="polite"
+
       style={styles.text}
     >
       {message}

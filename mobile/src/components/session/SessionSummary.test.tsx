@@ -45,7 +45,7 @@ test('from a cold start with no signal inside the window, two taps start the was
   fakeServer.isReachable = false;
   moveClock(5);
   await launchApp();
-  await pressControl('Laundry A, Check in by 10:21');
+  await pressControl(/, Check in by 10:21$/);
   await startWasher();
 
   expect(getTimerRequests()).toHaveLength(1);
@@ -62,9 +62,14 @@ test('a refused check-in says why', async () => {
 });
 
 test.each([
-  ['the next booking', laterBooking, 'Today, 11:00–13:00, Next: Laundry A'],
-  ['a running session', runningBooking, 'Laundry A, Slot until 11:00'],
-  ['overtime', buildBookingAt('07:00', { status: 'checked_in' }), 'Laundry A, Please check out'],
+  ['the next booking', laterBooking, 'Today, 11:00–13:00, Your next slot'],
+  ['a running session', runningBooking, 'Checked in, Slot until 11:00'],
+  ['overtime', buildBookingAt('07:00', { status: 'checked_in' }), 'Overtime, Please check out'],
+  [
+    'a booking in another room, with its name',
+    { ...laterBooking, roomId: 'room-2', roomName: 'Laundry B' },
+    'Today, 11:00–13:00, Your next slot, Laundry B',
+  ],
   [
     'a no-show that can be reclaimed',
     buildBookingAt('09:00', { status: 'no_show', reclaimable: true }),

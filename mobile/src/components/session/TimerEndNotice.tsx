@@ -2,7 +2,7 @@ import { useTranslation } from '../../locales';
 import { getOverrunMinutes, type TimerSubject } from '../../timers/timer';
 import { getLocalTime } from '../../utils/calendar';
 import { formatDuration } from '../../utils/format';
-import { Notice } from '../ui';
+import { AppText, Notice } from '../ui';
 
 /** Says when a run ends and, as a warning, by how much it outlasts the slot. */
 export function TimerEndNotice({ subject, endsAt }: { subject: TimerSubject; endsAt: number }) {
@@ -15,6 +15,8 @@ export function TimerEndNotice({ subject, endsAt }: { subject: TimerSubject; end
       message={t('session.timer.doneAfterSlot', { time, overrun: formatDuration(overrunMinutes) })}
     />
   ) : (
-    <Notice tone="neutral" icon="clock-check-outline" message={t('session.timer.doneAt', { time })} />
+    <AppText variant="value" color="onSurfaceVariant" centered>
+      {t('session.timer.doneAt', { time })}
+    </AppText>
   );
 }

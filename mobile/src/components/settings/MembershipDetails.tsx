@@ -1,8 +1,11 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
+import { hasErrorCode } from '../../api/apiError';
 import type { Membership } from '../../api/types';
 import { useLeaveBuilding } from '../../hooks/useMembershipChanges';
 import { useTranslation } from '../../locales';
+import { describeError } from '../../utils/describeError';
 import { Button, ConfirmSheet, ListRow, Notice, SheetContent, showToast } from '../ui';
 
 type MembershipDetailsProps = { membership: Membership; onClose: () => void };
@@ -10,6 +13,7 @@ type MembershipDetailsProps = { membership: Membership; onClose: () => void };
 /** The content of a building's sheet, from which the user can leave it. */
 export function MembershipDetails({ membership, onClose }: MembershipDetailsProps) {
   const t = useTranslation();
+  const navigation = useNavigation();
   const { buildingId, buildingName: building, managerOrg, role, apartmentLabel } = membership;
   const [isConfirming, setConfirming] = useState(false);
   const leave = useLeaveBuilding(buildingId, () => {
@@ -17,18 +21,28 @@ export function MembershipDetails({ membership, onClose }: MembershipDetailsProp
     showToast(t('settings.leave.done', { building }));
   });
 
+  const needsSuccessor = hasErrorCode(leave.error, 'only_manager');
+
   return (
     <SheetContent
       overline={managerOrg}
       title={building}
       footer={
-        <Button
-          variant="destructiveText"
-          label={t('settings.leave.action')}
-          onPress={() => setConfirming(true)}
-        />
+        needsSuccessor ? (
+          <Button
+            label={t('settings.inviteManager')}
+            onPress={() => navigation.navigate('ManageInvitations', { buildingId, formRole: 'manager' })}
+          />
+        ) : (
+          <Button
+            variant="destructiveText"
+            label={t('settings.leave.action')}
+            onPress={() => setConfirming(true)}
+          />
+        )
       }
     >
+      {needsSuccessor && <Notice tone="error" message={describeError(leave.error)} />}
       <ListRow
         icon="account-outline"
         title={t('settings.buildings.role')}
@@ -49,7 +63,7 @@ export function MembershipDetails({ membership, onClose }: MembershipDetailsProp
         />
       )}
       <ConfirmSheet
-        visible={isConfirming}
+        visible={isConfirming && !needsSuccessor}
         onClose={() => setConfirming(false)}
         title={t('settings.leave.title')}
         message={t('settings.leave.message', { building })}

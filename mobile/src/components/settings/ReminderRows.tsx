@@ -9,9 +9,9 @@ import { spacing } from '../../theme';
 import { formatAlarmLead } from '../../timers/sessionFormat';
 import { describeError } from '../../utils/describeError';
 import { formatDuration } from '../../utils/format';
-import { ChipGroup, Notice, SheetContent, SheetRow, SwitchRow, WriteButton } from '../ui';
+import { ChipGrid, Notice, SheetContent, SheetRow, SwitchRow, WriteButton } from '../ui';
 
-const LEAD_MINUTES = [15, 30, 60, 120, 240, 720, 1440];
+const LEAD_MINUTES = [15, 30, 45, 60, 120, 240, 480, 720, 1440];
 
 function ReminderLeadForm({ savedLeadMin, onClose }: { savedLeadMin: number; onClose: () => void }) {
   const t = useTranslation();
@@ -29,7 +29,8 @@ function ReminderLeadForm({ savedLeadMin, onClose }: { savedLeadMin: number; onC
         />
       }
     >
-      <ChipGroup
+      <ChipGrid
+        columnCount={3}
         label={t('settings.reminders.lead')}
         options={LEAD_MINUTES.map((value) => ({ value, label: formatDuration(value) }))}
         value={reminderLeadMin}

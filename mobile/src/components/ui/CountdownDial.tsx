@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { memo, useEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
@@ -111,10 +112,12 @@ export function CountdownDial({
   children,
 }: CountdownDialProps) {
   const colors = useColors();
+  // Tabs and covered screens stay mounted, and would animate unseen.
+  const isFocused = useIsFocused();
   const hasTicks = size >= MIN_SIZE_WITH_TICKS;
   const diameter = size * (hasTicks ? 0.8 : 0.86);
   const clampedLevel = Math.min(Math.max(level, 0), 1);
-  const waveProps = { diameter, level: clampedLevel, isDrifting: isRunning };
+  const waveProps = { diameter, level: clampedLevel, isDrifting: isRunning && isFocused };
 
   return (
     <View style={[styles.circle, { width: size, height: size, backgroundColor: colors.surfaceVariant }]}>

@@ -1,10 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 
-import { GUTTER, textVariants, type TextVariant } from '../../theme';
+import { estimateWordWidth, GUTTER, textVariants, type TextVariant } from '../../theme';
 import { AppText } from './AppText';
-
-/** The mean width of a character of the display font, as a share of its size. */
-const CHARACTER_WIDTH_RATIO = 0.55;
 
 type FittedTitleProps = { title: string; variant?: Extract<TextVariant, 'title' | 'display'> };
 
@@ -12,10 +9,9 @@ type FittedTitleProps = { title: string; variant?: Extract<TextVariant, 'title' 
 export function FittedTitle({ title, variant = 'title' }: FittedTitleProps) {
   const { width } = useWindowDimensions();
   const { fontSize, lineHeight } = textVariants[variant];
-  const longestWordLength = Math.max(...title.split(/\s/).map((word) => word.length));
-  const wordWidth = longestWordLength * fontSize * CHARACTER_WIDTH_RATIO;
+
   const minScale = textVariants.heading.fontSize / fontSize;
-  const scale = Math.max(Math.min((width - 2 * GUTTER) / wordWidth, 1), minScale);
+  const scale = Math.max(Math.min((width - 2 * GUTTER) / estimateWordWidth(title, variant), 1), minScale);
 
   return (
     <AppText

@@ -3,19 +3,33 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useTranslation } from '../../locales';
-import { DISPLAY_MAX_FONT_SCALE, GUTTER, sizes, spacing } from '../../theme';
+import {
+  DISPLAY_MAX_FONT_SCALE,
+  estimateTextWidth,
+  estimateWordWidth,
+  GUTTER,
+  sizes,
+  spacing,
+} from '../../theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { RoundButton } from './RoundButton';
 import { Touchable } from './Touchable';
 
-const LARGE_TITLE_CHARACTER_WIDTH = 16;
-
-/** Estimates whether `title` fits on one line at the large size; a long word would break in the middle. */
-function useFitsLargeTitle(title: string, controlCount: number): boolean {
+/** Chooses the size and line count with which no word of `title` breaks in the middle. */
+function useTitleFit(title: string, controlCount: number) {
   const { width, fontScale } = useWindowDimensions();
-  const titleWidth = title.length * LARGE_TITLE_CHARACTER_WIDTH * Math.min(fontScale, DISPLAY_MAX_FONT_SCALE);
-  return titleWidth <= width - 2 * GUTTER - controlCount * (sizes.touchTarget + spacing.sm);
+  const freeWidth = width - 2 * GUTTER - controlCount * (sizes.touchTarget + spacing.sm);
+  const scale = Math.min(fontScale, DISPLAY_MAX_FONT_SCALE);
+  const wordWidth = estimateWordWidth(title, 'heading');
+  return {
+    fitsLargeTitle: estimateTextWidth(title, 'title') * scale <= freeWidth,
+    titleProps: {
+      maxFontSizeMultiplier: wordWidth * scale <= freeWidth ? DISPLAY_MAX_FONT_SCALE : 1,
+      // A single line ends in an ellipsis.
+      numberOfLines: wordWidth <= freeWidth ? 2 : 1,
+    },
+  };
 }
 
 type TabHeaderProps = {
@@ -30,7 +44,7 @@ type TabHeaderProps = {
 
 /** The large title of a tab. */
 export function TabHeader({ title, overline, selector, action }: TabHeaderProps) {
-  const fitsLargeTitle = useFitsLargeTitle(title, [selector, action].filter(Boolean).length);
+  const { fitsLargeTitle, titleProps } = useTitleFit(title, [selector, action].filter(Boolean).length);
   const texts = (
     <View>
       {overline ? (
@@ -47,7 +61,7 @@ export function TabHeader({ title, overline, selector, action }: TabHeaderProps)
         <AppText
           variant={fitsLargeTitle ? 'title' : 'heading'}
           role="heading"
-          numberOfLines={2}
+          {...titleProps}
           style={styles.title}
         >
           {title}
@@ -78,12 +92,13 @@ type StackHeaderProps = { title?: string; subtitle?: string; action?: ReactNode 
 export function StackHeader({ title, subtitle, action }: StackHeaderProps) {
   const t = useTranslation();
   const navigation = useNavigation();
+  const { titleProps } = useTitleFit(title ?? '', action ? 2 : 1);
   return (
     <View style={styles.header}>
       <RoundButton icon="chevron-left" label={t('common.back')} onPress={() => navigation.goBack()} />
       <View style={styles.texts}>
         {title ? (
-          <AppText variant="heading" role="heading" numberOfLines={2}>
+          <AppText variant="heading" role="heading" {...titleProps}>
             {title}
           </AppText>
         ) : null}

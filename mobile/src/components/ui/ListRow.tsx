@@ -11,6 +11,8 @@ export type ListRowProps = ListRowContentProps &
   Pick<ViewProps, 'role' | 'aria-checked' | 'aria-expanded'> & {
     /** A compact button, outside the row's touch area so that screen readers reach it. Large text moves it below. */
     action?: ReactNode;
+    /** Moves a wide `action` below at every text size. */
+    stacksAction?: boolean;
     /** Like `action`, for a `RoundButton`, which always stays at the end. */
     iconAction?: ReactNode;
     /** The hairline above the row; every row of a run but the first has it. */
@@ -29,8 +31,8 @@ function describeRow({ title, subtitle, value, badges = [] }: ListRowContentProp
 export function ListRow(props: ListRowProps) {
   const { action, iconAction, divider, onPress, disabled, accessibilityLabel = describeRow(props) } = props;
   const colors = useColors();
-  const isLargeText = useIsLargeText();
-  const endControl = iconAction || (!isLargeText && action);
+  const isStacked = useIsLargeText() || props.stacksAction;
+  const endControl = iconAction || (!isStacked && action);
   const mainProps = {
     'aria-label': accessibilityLabel,
     'aria-checked': props['aria-checked'],
@@ -59,7 +61,7 @@ export function ListRow(props: ListRowProps) {
         )}
         {endControl ? <View style={styles.endControl}>{endControl}</View> : null}
       </View>
-      {isLargeText && action ? <View style={styles.stackedAction}>{action}</View> : null}
+      {isStacked && action ? <View style={styles.stackedAction}>{action}</View> : null}
     </View>
   );
 }

@@ -1,5 +1,6 @@
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useTranslation } from '../../locales';
 import { radii, sizes, spacing, tones, useColors, type Tone } from '../../theme';
 import { AppText } from './AppText';
@@ -36,6 +37,7 @@ export function Notice({
 }: NoticeProps) {
   const colors = useColors();
   const isLargeText = useIsLargeText();
+  useAnnouncement(tone === 'error' || tone === 'primary' ? message : undefined);
   const { foreground, background } = tones[tone];
   const containerStyle = [styles.container, { backgroundColor: colors[background] }, style];
   const content = (
@@ -63,7 +65,7 @@ export function Notice({
     );
   }
   return (
-    <View accessible role="alert" aria-live="polite" style={containerStyle}>
+    <View accessible role="alert" style={containerStyle}>
       {content}
     </View>
   );

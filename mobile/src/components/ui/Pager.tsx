@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useChangeAnnouncement } from '../../hooks/useAnnouncement';
 import { spacing } from '../../theme';
 import { AppText } from './AppText';
 import type { IconName } from './Icon';
@@ -18,11 +19,12 @@ function StepButton({ icon, label, onPress }: PagerStep & { icon: IconName }) {
 /** Names a week or a month, with `children` under the name, and steps to the adjacent ones. */
 export function Pager({ title, children, previous, next }: PagerProps) {
   const isLargeText = useIsLargeText();
+  useChangeAnnouncement(title);
   return (
     <View>
       <View style={styles.row}>
         <View style={styles.texts}>
-          <AppText variant="heading" role="heading" aria-live="polite">
+          <AppText variant="heading" role="heading">
             {title}
           </AppText>
           {!isLargeText && children}

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useChangeAnnouncement } from '../../hooks/useAnnouncement';
 import { useTranslation } from '../../locales';
 import { sizes, spacing, useColors } from '../../theme';
 import { AppText } from './AppText';
@@ -28,6 +29,7 @@ export function StepperRow({
 }: StepperRowProps) {
   const t = useTranslation();
   const colors = useColors();
+  useChangeAnnouncement(formatValue(value));
   return (
     <View style={[styles.row, divider && styles.divider, { borderColor: colors.outlineVariant }]}>
       <AppText style={styles.label}>{label}</AppText>
@@ -38,7 +40,7 @@ export function StepperRow({
           disabled={value <= range.minimum}
           onPress={() => onChange(Math.max(value - step, range.minimum))}
         />
-        <AppText variant="bodyStrong" centered aria-live="polite" style={styles.value}>
+        <AppText variant="bodyStrong" centered style={styles.value}>
           {formatValue(value)}
         </AppText>
         <RoundButton

@@ -173,7 +173,7 @@ export const manage = {
       one: '%{remainingCount} von %{count} frei',
       other: '%{remainingCount} von %{count} frei',
     },
-    usedCount: '%{usedCount}× verwendet',
+    usedCount: { zero: 'nie verwendet', one: 'einmal verwendet', other: '%{count}-mal verwendet' },
     until: 'Gültig bis %{date}',
     statuses: {
       expired: 'Abgelaufen',
@@ -235,7 +235,6 @@ export const manage = {
     rejectTitle: 'Anfrage ablehnen?',
     rejectMessage: '%{apartment} wird informiert und kann eine andere Zeit anfragen.',
     rejectedToast: 'Anfrage abgelehnt',
-    endShort: 'Beenden',
     endMessage: 'Die kommenden Reservationen werden storniert, und %{apartment} wird informiert.',
     endedToast: 'Fixe Waschzeit beendet',
     conflicts: {
@@ -249,7 +248,7 @@ export const manage = {
       fixed_time: 'fixe Waschzeit',
       weekly_limit: 'über der Wochenlimite',
     },
-    viewBookings: 'Ansehen',
+    viewBookings: 'Reservationen ansehen',
     cancellationReason: 'Diese Zeit wird zur fixen Waschzeit einer anderen Wohnung.',
   },
   faults: {

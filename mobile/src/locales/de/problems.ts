@@ -25,10 +25,7 @@ export const problems = {
     title: 'Meldung gesendet',
     message: 'Ihre Verwaltung ist informiert. Oblo meldet sich, sobald das Problem behoben ist.',
   },
-  reports: {
-    title: 'Ihre Meldungen',
-    empty: 'Gesendete Meldungen erscheinen hier mit ihrem Status.',
-  },
+  reportsTitle: 'Ihre Meldungen',
   status: {
     open: 'Offen',
     acknowledged: 'In Arbeit',

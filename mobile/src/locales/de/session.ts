@@ -1,6 +1,10 @@
 export const session = {
   title: 'Meine Reservation',
   backToSchedule: 'Zurück zum Waschplan',
+  gone: {
+    title: 'Reservation nicht gefunden',
+    message: 'Diese Reservation steht Ihnen nicht mehr zur Verfügung.',
+  },
   dial: {
     untilStart: 'bis zur Waschzeit',
     untilCheckInCloses: 'zum Einchecken',
@@ -102,7 +106,7 @@ export const session = {
   summary: {
     slotUntil: 'Waschzeit bis %{time}',
     checkInBy: 'Einchecken bis %{time}',
-    next: 'Als Nächstes: %{room}',
+    next: 'Ihre nächste Waschzeit',
     overtime: 'Bitte auschecken',
     reclaimable: 'Sie können sie noch zurückholen',
   },

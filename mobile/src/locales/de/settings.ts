@@ -47,6 +47,7 @@ export const settings = {
       '%{building}: Ihre kommenden Reservationen werden storniert, fixe Waschzeiten und Wartelistenplätze enden. Für die Rückkehr brauchen Sie einen Einladungscode.',
     done: 'Sie haben %{building} verlassen.',
   },
+  inviteManager: 'Weitere Person einladen',
   accountHeading: 'Datenschutz und Konto',
   signOut: {
     action: 'Abmelden',

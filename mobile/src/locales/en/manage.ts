@@ -125,7 +125,7 @@ export const manage = {
     archive: 'Archive laundry room',
     archiveMessage:
       'The room leaves the schedule and its fixed times end. Past bookings and reports are kept. This cannot be undone.',
-    archiveCancels: 'The room is still booked at these times. The tenants are told of the cancellation.',
+    archiveCancels: 'The room is still booked at these times. Oblo notifies the tenants of the cancellation.',
     cancelAndArchive: 'Cancel and archive',
   },
   appliances: {
@@ -171,7 +171,7 @@ export const manage = {
       one: '%{remainingCount} of %{count} use left',
       other: '%{remainingCount} of %{count} uses left',
     },
-    usedCount: 'used %{usedCount}×',
+    usedCount: { zero: 'never used', one: 'used once', other: 'used %{count} times' },
     until: 'Valid until %{date}',
     statuses: {
       expired: 'Expired',
@@ -206,7 +206,7 @@ export const manage = {
     effects: {
       bookings: {
         title: 'Bookings are cancelled',
-        detail: 'A running slot ends, and waiting neighbours are told.',
+        detail: 'A running slot ends, and Oblo notifies waiting neighbours.',
       },
       fixedTimes: {
         title: 'Fixed times end',
@@ -226,13 +226,12 @@ export const manage = {
     emptyHint: 'When a tenant asks for the same time every week, you decide on it here.',
     next: 'Next on %{date}',
     approve: 'Approve',
-    approvedToast: 'Approved. The tenant is told.',
+    approvedToast: 'Approved. The tenant has been notified.',
     reject: 'Reject',
     rejectTitle: 'Reject this request?',
-    rejectMessage: '%{apartment} is told, and can ask for another time.',
+    rejectMessage: 'Oblo notifies %{apartment}, who can ask for another time.',
     rejectedToast: 'Request rejected',
-    endShort: 'End',
-    endMessage: 'Its upcoming bookings are cancelled, and %{apartment} is told.',
+    endMessage: 'Its upcoming bookings are cancelled, and Oblo notifies %{apartment}.',
     endedToast: 'Fixed time ended',
     conflicts: {
       one: 'Not approved yet: resolve %{count} conflict, then approve again.',
@@ -245,7 +244,7 @@ export const manage = {
       fixed_time: 'fixed time',
       weekly_limit: 'over its weekly limit',
     },
-    viewBookings: 'View',
+    viewBookings: 'View bookings',
     cancellationReason: 'This time is becoming a neighbour’s fixed time.',
   },
   faults: {
@@ -261,7 +260,7 @@ export const manage = {
     acknowledge: 'Mark as in progress',
     resolve: 'Mark as resolved',
     resolveAll: 'Resolve all',
-    resolvedToast: 'Resolved. Whoever reported it is told.',
+    resolvedToast: 'Resolved. The tenant has been notified.',
   },
   feedback: {
     title: 'Feedback',
@@ -280,8 +279,8 @@ export const manage = {
     emptyHint: 'Your tenants’ bookings appear here, and you can cancel one with a reason.',
     fixed: 'Fixed',
     checkedIn: 'Checked in',
-    reasonHint: 'The tenant is sent this reason.',
-    cancelled: 'Booking cancelled. The tenant is told.',
+    reasonHint: 'The tenant receives this reason.',
+    cancelled: 'Booking cancelled. The tenant has been notified.',
   },
   blocks: {
     title: 'Blocked times',
@@ -300,7 +299,7 @@ export const manage = {
     allDay: 'all day',
     fromFirstDay: 'On the first day from',
     untilLastDay: 'On the last day until',
-    cancels: 'These times are booked. The tenants are sent your reason.',
+    cancels: 'These times are booked. The tenants receive your reason.',
     cancelAndBlock: 'Cancel and block',
     remove: 'Remove block',
     removeTitle: 'Remove this block?',

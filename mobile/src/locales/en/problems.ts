@@ -23,19 +23,16 @@ export const problems = {
   send: 'Send report',
   sent: {
     title: 'Report sent',
-    message: 'Your management has been told. You will hear from Oblo once it is resolved.',
+    message: 'Your management has been notified. You will hear from Oblo once it is resolved.',
   },
-  reports: {
-    title: 'Your reports',
-    empty: 'Reports that you send appear here with their status.',
-  },
+  reportsTitle: 'Your reports',
   status: {
     open: 'Open',
     acknowledged: 'In progress',
     resolved: 'Resolved',
   },
   statusDetail: {
-    open: 'Your management has been told.',
+    open: 'Your management has been notified.',
     acknowledged: 'Your management is taking care of it.',
     resolved: 'Thank you for reporting it.',
   },

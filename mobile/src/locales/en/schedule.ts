@@ -65,7 +65,7 @@ export const schedule = {
     },
     summary: '%{total} problems reported',
     showAll: 'Show all',
-    known: 'The management has been told.',
+    known: 'The management has been notified.',
   },
   appliances: {
     washer: {
@@ -105,7 +105,7 @@ export const schedule = {
     byNeighbour: 'Taken by a neighbour',
     alert: 'Alert me if free',
     waitlist: 'Join the waitlist',
-    waitlistHint: 'If the slot becomes free, those waiting are told in turn. An alert reserves nothing.',
+    waitlistHint: 'If the slot becomes free, those waiting are notified in turn. An alert reserves nothing.',
     alertSet: 'You will be alerted if this slot becomes free.',
     started: 'This slot has begun',
     startedHint: 'If it is released early, it shows as free here.',

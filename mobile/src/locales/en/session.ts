@@ -1,6 +1,7 @@
 export const session = {
   title: 'My booking',
   backToSchedule: 'Back to the schedule',
+  gone: { title: 'Booking not found', message: 'This booking is no longer available to you.' },
   dial: {
     untilStart: 'until your slot',
     untilCheckInCloses: 'left to check in',
@@ -99,7 +100,7 @@ export const session = {
   summary: {
     slotUntil: 'Slot until %{time}',
     checkInBy: 'Check in by %{time}',
-    next: 'Next: %{room}',
+    next: 'Your next slot',
     overtime: 'Please check out',
     reclaimable: 'You can still take the slot back',
   },

@@ -47,6 +47,7 @@ export const settings = {
       'Your upcoming bookings at %{building} are cancelled, and your fixed times and alerts end. To come back, you need an invitation code.',
     done: 'You have left %{building}.',
   },
+  inviteManager: 'Invite a manager',
   accountHeading: 'Privacy and account',
   signOut: {
     action: 'Sign out',

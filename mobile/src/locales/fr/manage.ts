@@ -174,7 +174,7 @@ export const manage = {
       one: '%{remainingCount} sur %{count} disponible',
       other: '%{remainingCount} sur %{count} disponibles',
     },
-    usedCount: 'utilisé %{usedCount}×',
+    usedCount: { zero: 'jamais utilisé', one: 'utilisé une fois', other: 'utilisé %{count} fois' },
     until: 'Valable jusqu’au %{date}',
     statuses: {
       expired: 'Expiré',
@@ -236,7 +236,6 @@ export const manage = {
     rejectTitle: 'Refuser cette demande ?',
     rejectMessage: '%{apartment} en sera informé et pourra demander un autre horaire.',
     rejectedToast: 'Demande refusée',
-    endShort: 'Terminer',
     endMessage: 'Ses prochaines réservations seront annulées. %{apartment} en sera informé.',
     endedToast: 'Créneau fixe terminé',
     conflicts: {
@@ -250,7 +249,7 @@ export const manage = {
       fixed_time: 'créneau fixe',
       weekly_limit: 'limite hebdomadaire dépassée',
     },
-    viewBookings: 'Voir',
+    viewBookings: 'Voir les réservations',
     cancellationReason: 'Cet horaire devient le créneau fixe d’un autre appartement.',
   },
   faults: {

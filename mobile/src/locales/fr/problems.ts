@@ -25,10 +25,7 @@ export const problems = {
     title: 'Signalement envoyé',
     message: 'Votre gérance est informée. Oblo vous préviendra dès que le problème sera résolu.',
   },
-  reports: {
-    title: 'Vos signalements',
-    empty: 'Vos signalements apparaîtront ici avec leur état.',
-  },
+  reportsTitle: 'Vos signalements',
   status: {
     open: 'Ouvert',
     acknowledged: 'En cours',

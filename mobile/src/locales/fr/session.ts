@@ -1,6 +1,7 @@
 export const session = {
   title: 'Ma réservation',
   backToSchedule: 'Retour au planning',
+  gone: { title: 'Réservation introuvable', message: 'Cette réservation ne vous est plus accessible.' },
   dial: {
     untilStart: 'avant le début',
     untilCheckInCloses: 'pour s’enregistrer',
@@ -101,7 +102,7 @@ export const session = {
   summary: {
     slotUntil: 'Créneau jusqu’à %{time}',
     checkInBy: 'Arrivée avant %{time}',
-    next: 'À venir : %{room}',
+    next: 'Votre prochain créneau',
     overtime: 'Enregistrez votre départ',
     reclaimable: 'Vous pouvez encore reprendre le créneau',
   },

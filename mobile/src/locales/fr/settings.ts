@@ -47,6 +47,7 @@ export const settings = {
       '%{building} : vos prochaines réservations seront annulées, vos créneaux fixes et places en liste d’attente prendront fin. Pour revenir, il vous faudra un code d’invitation.',
     done: 'Vous avez quitté %{building}.',
   },
+  inviteManager: 'Inviter une autre personne',
   accountHeading: 'Données et compte',
   signOut: {
     action: 'Se déconnecter',

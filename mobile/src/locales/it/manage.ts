@@ -174,7 +174,7 @@ export const manage = {
       one: '%{remainingCount} su %{count} disponibile',
       other: '%{remainingCount} su %{count} disponibili',
     },
-    usedCount: 'usato %{usedCount}×',
+    usedCount: { zero: 'mai usato', one: 'usato una volta', other: 'usato %{count} volte' },
     until: 'Scadenza: %{date}',
     statuses: {
       expired: 'Scaduto',
@@ -235,7 +235,6 @@ export const manage = {
     rejectTitle: 'Rifiutare la richiesta?',
     rejectMessage: '%{apartment} riceve un avviso e può chiedere un altro orario.',
     rejectedToast: 'Richiesta rifiutata',
-    endShort: 'Termina',
     endMessage: 'Le prossime prenotazioni vengono annullate. %{apartment} riceve un avviso.',
     endedToast: 'Turno fisso terminato',
     conflicts: {
@@ -249,7 +248,7 @@ export const manage = {
       fixed_time: 'turno fisso',
       weekly_limit: 'oltre il limite settimanale',
     },
-    viewBookings: 'Vedi',
+    viewBookings: 'Vedi le prenotazioni',
     cancellationReason: 'Questo orario diventa il turno fisso di un altro appartamento.',
   },
   faults: {

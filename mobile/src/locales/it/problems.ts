@@ -25,10 +25,7 @@ export const problems = {
     title: 'Segnalazione inviata',
     message: 'La Sua amministrazione è stata informata. Oblo La avviserà appena il problema sarà risolto.',
   },
-  reports: {
-    title: 'Le Sue segnalazioni',
-    empty: 'Le segnalazioni inviate appariranno qui con il loro stato.',
-  },
+  reportsTitle: 'Le Sue segnalazioni',
   status: {
     open: 'Aperto',
     acknowledged: 'In corso',

@@ -1,6 +1,7 @@
 export const session = {
   title: 'La mia prenotazione',
   backToSchedule: 'Torna al piano di lavaggio',
+  gone: { title: 'Prenotazione non trovata', message: 'Questa prenotazione non è più disponibile per Lei.' },
   dial: {
     untilStart: 'all’inizio del turno',
     untilCheckInCloses: 'per il check-in',
@@ -101,7 +102,7 @@ export const session = {
   summary: {
     slotUntil: 'Turno fino alle %{time}',
     checkInBy: 'Check-in entro le %{time}',
-    next: 'Prossimo: %{room}',
+    next: 'Il Suo prossimo turno',
     overtime: 'Faccia il check-out',
     reclaimable: 'Può ancora riprendere il turno',
   },

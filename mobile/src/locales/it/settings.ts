@@ -47,6 +47,7 @@ export const settings = {
       '%{building}: le Sue prossime prenotazioni saranno annullate, turni fissi e posti in lista d’attesa termineranno. Per tornare servirà un codice d’invito.',
     done: 'Ha lasciato %{building}.',
   },
+  inviteManager: 'Invita un’altra persona',
   accountHeading: 'Privacy e account',
   signOut: {
     action: 'Esci',

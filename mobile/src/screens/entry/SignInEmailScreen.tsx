@@ -1,4 +1,5 @@
 import { useForm } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 
 import { hasErrorCode } from '../../api/apiError';
 import { limits } from '../../api/limits';
@@ -21,7 +22,11 @@ export function SignInEmailScreen({ navigation }: RootScreenProps<'SignInEmail'>
       if (hasErrorCode(error, 'invalid_email')) setError('email', { message: describeError(error) });
     },
   });
-  const submitForm = () => void handleSubmit(({ email }) => request.submit(email.trim().toLowerCase()))();
+  const submitForm = handleSubmit(({ email }) => {
+    // Android does not tell the next screen about a keyboard that stays open.
+    Keyboard.dismiss();
+    request.submit(email.trim().toLowerCase());
+  });
 
   return (
     <EntryStep
@@ -31,7 +36,7 @@ export function SignInEmailScreen({ navigation }: RootScreenProps<'SignInEmail'>
         <WriteButton
           isEnabledOffline
           label={t('entry.email.send')}
-          onPress={submitForm}
+          onPress={() => void submitForm()}
           write={{ ...request, error: hasErrorCode(request.error, 'invalid_email') ? null : request.error }}
         />
       }
@@ -50,7 +55,7 @@ export function SignInEmailScreen({ navigation }: RootScreenProps<'SignInEmail'>
         autoCorrect={false}
         returnKeyType="send"
         submitBehavior="submit"
-        onSubmitEditing={submitForm}
+        onSubmitEditing={() => void submitForm()}
       />
     </EntryStep>
   );

@@ -20,7 +20,7 @@ export function BuildingScreen({ navigation, membership }: ManageScreenProps<'Ma
 
   function openStep(step: SetupStep): void {
     const [room] = membership.rooms;
-    if (step === 'invitation') navigation.navigate('ManageInvitations', { buildingId, opensForm: true });
+    if (step === 'invitation') navigation.navigate('ManageInvitations', { buildingId, formRole: 'tenant' });
     else if (step === 'appliances' && room)
       navigation.navigate('ManageRoom', { buildingId, roomId: room.id });
     else navigation.navigate('ManageNewRoom', { buildingId });

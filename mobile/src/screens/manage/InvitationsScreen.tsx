@@ -13,7 +13,7 @@ export function InvitationsScreen({ route, membership }: ManageScreenProps<'Mana
   const t = useTranslation();
   const invitations = useInvitations(membership.buildingId);
   const [selection, setSelection] = useState<Schema['Invitation'] | 'new' | null>(
-    route.params.opensForm ? 'new' : null,
+    route.params.formRole ? 'new' : null,
   );
   const closeSheet = () => setSelection(null);
 
@@ -44,7 +44,11 @@ export function InvitationsScreen({ route, membership }: ManageScreenProps<'Mana
       />
       <Sheet visible={selection !== null} onClose={closeSheet}>
         {selection === 'new' ? (
-          <InvitationForm membership={membership} onCreated={setSelection} />
+          <InvitationForm
+            membership={membership}
+            defaultRole={route.params.formRole ?? 'tenant'}
+            onCreated={setSelection}
+          />
         ) : (
           selection && (
             <InvitationDetails invitation={selection} membership={membership} onRevoked={closeSheet} />

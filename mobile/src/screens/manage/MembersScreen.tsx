@@ -23,7 +23,7 @@ export function MembersScreen({ navigation, membership }: ManageScreenProps<'Man
       message={t('manage.invitations.emptyHint')}
       action={{
         label: t('manage.setup.invitation.action'),
-        onPress: () => navigation.navigate('ManageInvitations', { buildingId, opensForm: true }),
+        onPress: () => navigation.navigate('ManageInvitations', { buildingId, formRole: 'tenant' }),
       }}
     />
   );

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { View } from 'react-native';
 
 import { fakeServer } from '../../../test/fakeServer';
 import { buildConflict } from '../../../test/manageFixtures';
@@ -38,7 +39,7 @@ test('an approval is confirmed', async () => {
   await openRequest('pending');
   await pressControl('Approve');
 
-  expect(screen.getByText('Approved. The tenant is told.')).toBeOnTheScreen();
+  expect(screen.getByText('Approved. The tenant has been notified.')).toBeOnTheScreen();
 });
 
 test('a confirmed rejection is sent', async () => {
@@ -65,7 +66,7 @@ test('a conflict names its date, apartment and cause', async () => {
 
 test('a conflicting booking is cancelled from the list, with a proposed reason', async () => {
   await approveWithConflict(buildConflict());
-  await pressControl(/^Cancel, Tue 19 Jan/);
+  await pressControl(/^Cancel booking, Tue 19 Jan/);
   await pressControl('Cancel booking');
 
   expect(getRequestBodies('POST /bookings/booking-1/cancel')).toEqual([

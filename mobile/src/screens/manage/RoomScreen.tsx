@@ -25,7 +25,7 @@ export function RoomScreen({ navigation, route: { params }, membership }: Manage
         isInvitationNext && (
           <Button
             label={t('manage.setup.invitation.action')}
-            onPress={() => navigation.replace('ManageInvitations', { buildingId, opensForm: true })}
+            onPress={() => navigation.replace('ManageInvitations', { buildingId, formRole: 'tenant' })}
           />
         )
       }

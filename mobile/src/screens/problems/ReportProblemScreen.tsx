@@ -1,16 +1,13 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { listOwnFaults } from '../../api/faults';
 import { FaultReportFields } from '../../components/problems/FaultReportFields';
 import { FaultReportRow } from '../../components/problems/FaultReportRow';
 import { FaultReportSheet } from '../../components/problems/FaultReportSheet';
 import {
-  AppText,
   Button,
   EmptyState,
   ListScreen,
-  Notice,
   QueryFallback,
   Screen,
   ScreenDiscardGuard,
@@ -23,14 +20,13 @@ import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { useRoom } from '../../hooks/useRoom';
 import { useTranslation } from '../../locales';
 import type { RootScreenProps } from '../../navigation/routes';
-import { spacing } from '../../theme';
 
 export function ReportProblemScreen({ navigation, route }: RootScreenProps<'ReportProblem'>) {
   const t = useTranslation();
   const { roomId } = route.params;
   const room = useRoom(roomId);
   const reports = usePagedQuery(['faults', 'own'], listOwnFaults);
-  const { form, isSent, hasFieldErrors, write, submitForm } = useFaultReportForm(roomId);
+  const { form, isSent, write, submitForm } = useFaultReportForm(roomId);
   const [openReportId, setOpenReportId] = useState<string | null>(null);
 
   const header = <StackHeader title={t('common.reportProblem')} subtitle={room.data?.name} />;
@@ -51,11 +47,7 @@ export function ReportProblemScreen({ navigation, route }: RootScreenProps<'Repo
   const footer = isSent ? (
     <Button label={t('common.done')} onPress={() => navigation.goBack()} />
   ) : (
-    <>
-      {/* On a small phone the field with the error can be scrolled out of view. */}
-      {hasFieldErrors && <Notice tone="error" message={t('problems.checkFields')} style={styles.notice} />}
-      <WriteButton label={t('problems.send')} write={write} onPress={submitForm} />
-    </>
+    <WriteButton label={t('problems.send')} write={write} onPress={submitForm} />
   );
 
   return (
@@ -70,14 +62,10 @@ export function ReportProblemScreen({ navigation, route }: RootScreenProps<'Repo
         listHeader={
           <>
             {formContent}
-            <SectionHeading title={t('problems.reports.title')} />
+            {reports.data?.length !== 0 && <SectionHeading title={t('problems.reportsTitle')} />}
           </>
         }
-        emptyState={
-          <AppText variant="value" color="onSurfaceVariant">
-            {t('problems.reports.empty')}
-          </AppText>
-        }
+        emptyState={<></>}
         keyExtractor={({ id }) => id}
         renderItem={({ item, index }) => (
           <FaultReportRow
@@ -96,5 +84,3 @@ export function ReportProblemScreen({ navigation, route }: RootScreenProps<'Repo
     </>
   );
 }
-
-const styles = StyleSheet.create({ notice: { marginBottom: spacing.xxs } });

@@ -217,3 +217,11 @@ test('a booking that failed to load appears after a retry', async () => {
 
   expect(screen.getByText('Today, 11:00–13:00')).toBeOnTheScreen();
 });
+
+test('a booking that no longer exists leads back to the schedule', async () => {
+  await renderApp({ 'GET /bookings/booking-1': new ApiError('not_found', 'not found') });
+  await openBookingScreen(laterBooking);
+  await pressControl('Back to the schedule');
+
+  expect(screen.getByRole('tab', { name: 'Schedule' })).toBeSelected();
+});

@@ -1,9 +1,18 @@
 import { StyleSheet, View } from 'react-native';
 
+import { hasErrorCode } from '../../api/apiError';
+import { BackToScheduleButton } from '../../components/session/BackToScheduleButton';
 import { useSessionDialSize } from '../../components/session/SessionDial';
 import { SessionView } from '../../components/session/SessionView';
 import { TimerList } from '../../components/session/TimerList';
-import { CountdownDial, QueryFallback, RowsSkeleton, Screen, StackHeader } from '../../components/ui';
+import {
+  CountdownDial,
+  EmptyState,
+  QueryFallback,
+  RowsSkeleton,
+  Screen,
+  StackHeader,
+} from '../../components/ui';
 import { useBooking } from '../../hooks/useBookings';
 import { useTranslation } from '../../locales';
 import type { RootScreenProps } from '../../navigation/routes';
@@ -29,14 +38,24 @@ export function BookingScreen({ route }: RootScreenProps<'Booking'>) {
 
   if (query.data) return <SessionView key={bookingId} booking={query.data} onRefresh={query.refetch} />;
 
+  const isGone = hasErrorCode(query.error, 'not_found');
   const bookingTimers = timers.filter((timer) => timer.bookingId === bookingId);
   return (
-    <Screen header={<StackHeader title={t('session.title')} />}>
+    <Screen header={<StackHeader title={t('session.title')} />} footer={isGone && <BackToScheduleButton />}>
       {bookingTimers.length > 0 && <TimerList timers={bookingTimers} />}
-      <QueryFallback
-        query={query}
-        skeleton={bookingTimers.length > 0 ? <RowsSkeleton rowCount={2} /> : <SessionSkeleton />}
-      />
+      {isGone ? (
+        <EmptyState
+          icon="calendar-remove-outline"
+          tone="neutral"
+          title={t('session.gone.title')}
+          message={t('session.gone.message')}
+        />
+      ) : (
+        <QueryFallback
+          query={query}
+          skeleton={bookingTimers.length > 0 ? <RowsSkeleton rowCount={2} /> : <SessionSkeleton />}
+        />
+      )}
     </Screen>
   );
 }

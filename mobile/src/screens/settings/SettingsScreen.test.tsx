@@ -175,6 +175,7 @@ describe('leaving a building', () => {
     await leaveLindenstrasse([], new ApiError('only_manager', 'only manager'));
 
     expect(screen.getByText(/no other manager/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Invite a manager' })).toBeOnTheScreen();
   });
 });
 

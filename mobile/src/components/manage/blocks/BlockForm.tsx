@@ -1,12 +1,15 @@
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 
 import { createBlock } from '../../../api/blocks';
 import { limits } from '../../../api/limits';
 import type { Room, Schema } from '../../../api/types';
 import { getServerTime } from '../../../context/serverClock';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useConflictWrite } from '../../../hooks/useManageWrite';
 import { useTranslation } from '../../../locales';
+import { spacing } from '../../../theme';
 import { convertPeriodToInterval, formatPeriod, WHOLE_DAY, type DateRange } from '../../../utils/blockPeriod';
 import { getLocalDate } from '../../../utils/calendar';
 import {
@@ -61,6 +64,7 @@ export function BlockForm({ header, rooms, defaultRoom, timezone, onCreated }: B
   }
 
   const isDayMissing = formState.isSubmitted && !period;
+  useAnnouncement(isDayMissing ? t('manage.blocks.dayRequired') : undefined);
   return (
     <Screen
       header={header}
@@ -71,7 +75,7 @@ export function BlockForm({ header, rooms, defaultRoom, timezone, onCreated }: B
             color={isDayMissing ? 'error' : 'onSurfaceVariant'}
             role={isDayMissing ? 'alert' : undefined}
             centered
-            aria-live="polite"
+            style={styles.period}
           >
             {period ? formatPeriod(period) : t('manage.blocks.dayRequired')}
           </AppText>
@@ -126,3 +130,5 @@ export function BlockForm({ header, rooms, defaultRoom, timezone, onCreated }: B
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ period: { marginBottom: spacing.xs } });

@@ -2,7 +2,6 @@ import type { Schema } from '../../../api/types';
 import { useTranslation } from '../../../locales';
 import { formatTimeRange, joinLabels } from '../../../utils/format';
 import { formatApartment } from '../../../utils/manageText';
-import { SlotTile } from '../../schedule/SlotTile';
 import { ListRow } from '../../ui';
 
 type ManagedBookingRowProps = {
@@ -26,7 +25,8 @@ export function ManagedBookingRow({ booking, showsRoom, divider, onPress }: Mana
   const badgeLabel = isCheckedIn ? t('manage.bookings.checkedIn') : fixedLabel;
   return (
     <ListRow
-      leading={<SlotTile kind="taken" apartmentLabel={booking.apartmentLabel} />}
+      icon={booking.source === 'fixed' ? 'repeat' : 'account-outline'}
+      avatarTone={isCheckedIn ? 'primary' : 'neutral'}
       title={title}
       subtitle={subtitle}
       badges={badgeLabel ? [{ label: badgeLabel, tone: isCheckedIn ? 'primary' : 'neutral' }] : []}

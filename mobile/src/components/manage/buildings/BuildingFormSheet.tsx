@@ -65,6 +65,7 @@ function BuildingForm({ buildingId, defaultValues, onSaved }: BuildingFormProps)
           label={t('manage.buildings.managerOrg')}
           autoCapitalize="words"
           returnKeyType="done"
+          onSubmitEditing={() => void submitForm()}
         />
       </FieldStack>
       <SheetDiscardGuard hasUnsavedInput={formState.isDirty} />

@@ -15,7 +15,7 @@ const STEP_ICONS: Record<SetupStep, IconName> = {
 
 type SetupProgressProps = { building: Schema['Building']; onContinue?: () => void };
 
-/** The dial fills with each finished step. */
+/** The dial shows the number of the current step, and fills with each one. */
 export function SetupProgress({ building, onContinue }: SetupProgressProps) {
   const t = useTranslation();
   const doneCount = SETUP_STEPS.filter((step) => isStepDone(building, step)).length;
@@ -23,7 +23,7 @@ export function SetupProgress({ building, onContinue }: SetupProgressProps) {
     <View style={styles.progress}>
       <CountdownDial size={148} level={(doneCount + 1) / (SETUP_STEPS.length + 1)}>
         <AppText variant="countdown" aria-hidden>
-          {doneCount}/{SETUP_STEPS.length}
+          {doneCount + 1}/{SETUP_STEPS.length}
         </AppText>
       </CountdownDial>
       <AppText variant="heading" role="heading" centered style={styles.title}>

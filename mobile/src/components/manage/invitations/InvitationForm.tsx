@@ -22,12 +22,16 @@ import {
 const ROLES: Schema['Role'][] = ['tenant', 'manager'];
 const VALID_DAY_OPTIONS = [7, 30, 90];
 
-type InvitationFormProps = { membership: Membership; onCreated: (invitation: Schema['Invitation']) => void };
+type InvitationFormProps = {
+  membership: Membership;
+  defaultRole: Schema['Role'];
+  onCreated: (invitation: Schema['Invitation']) => void;
+};
 
-export function InvitationForm({ membership, onCreated }: InvitationFormProps) {
+export function InvitationForm({ membership, defaultRole, onCreated }: InvitationFormProps) {
   const t = useTranslation();
   const { control, handleSubmit, formState, reset } = useForm({
-    defaultValues: getProposedInvitation('tenant'),
+    defaultValues: getProposedInvitation(defaultRole),
   });
   const { field: roleField } = useController({ control, name: 'role' });
   const { field: validDaysField } = useController({ control, name: 'validDays' });

@@ -33,10 +33,7 @@ export function InvitationRow({ invitation, timezone, divider, onPress }: Invita
     );
   }
 
-  const subtitle = joinLabels(
-    roleName,
-    t('manage.invitations.usedCount', { usedCount: invitation.usedCount }),
-  );
+  const subtitle = joinLabels(roleName, t('manage.invitations.usedCount', { count: invitation.usedCount }));
   return (
     <ListRow
       icon={icon}

@@ -26,6 +26,7 @@ export function MemberForm({ member, isSelf, onClose }: MemberFormProps) {
     write: (apartmentLabel: string) => updateMember(member.id, { apartmentLabel }),
     onSuccess: onClose,
   });
+  const submitForm = handleSubmit(({ label }) => save.submit(label.trim()));
 
   return (
     <SheetContent
@@ -33,11 +34,7 @@ export function MemberForm({ member, isSelf, onClose }: MemberFormProps) {
       title={name}
       footer={
         <>
-          <WriteButton
-            write={save}
-            label={t('common.save')}
-            onPress={handleSubmit(({ label }) => save.submit(label.trim()))}
-          />
+          <WriteButton write={save} label={t('common.save')} onPress={submitForm} />
           {!isSelf && (
             <ConfirmedAction
               label={t('manage.members.remove')}
@@ -69,6 +66,7 @@ export function MemberForm({ member, isSelf, onClose }: MemberFormProps) {
           hint={t(isManager ? 'manage.members.managerHint' : 'manage.members.tenantHint')}
           autoCorrect={false}
           returnKeyType="done"
+          onSubmitEditing={() => void submitForm()}
         />
       </FieldStack>
       <SheetDiscardGuard hasUnsavedInput={formState.isDirty} />

@@ -3,7 +3,7 @@ import { useState } from 'react';
 
 import type { Schema } from '../../../api/types';
 import { useTranslation } from '../../../locales';
-import { capitalize, formatDate, formatTimeRange, joinLabels } from '../../../utils/format';
+import { joinLabels } from '../../../utils/format';
 import { formatApartment, formatShortInterval } from '../../../utils/manageText';
 import { Button, ListRow, Sheet } from '../../ui';
 import { CancelBookingForm } from '../bookings/CancelBookingForm';
@@ -38,7 +38,7 @@ function ConflictAction({ conflict, buildingId, onResolved }: ConflictProps) {
       <EndFixedTimeAction
         requestId={fixedRequestId}
         apartmentLabel={apartmentLabel}
-        buttonProps={getButtonProps(t('manage.requests.endShort'))}
+        buttonProps={getButtonProps(t('bookings.fixed.end.action'))}
         onEnded={onResolved}
       />
     );
@@ -46,7 +46,7 @@ function ConflictAction({ conflict, buildingId, onResolved }: ConflictProps) {
   if (!bookingId || bookingStatus === 'checked_in') return null;
   return (
     <>
-      <Button {...getButtonProps(t('bookings.cancel'))} onPress={() => setCancelling(true)} />
+      <Button {...getButtonProps(t('session.cancel.action'))} onPress={() => setCancelling(true)} />
       <Sheet visible={isCancelling} onClose={() => setCancelling(false)}>
         <CancelBookingForm
           booking={{ ...conflict, id: bookingId }}
@@ -68,10 +68,10 @@ export function ConflictRow({ divider, ...props }: ConflictProps & { divider: bo
   );
   return (
     <ListRow
-      title={capitalize(formatDate(conflict.date, 'short'))}
-      subtitle={`${formatTimeRange(conflict)}\n${explanation}`}
-      accessibilityLabel={joinLabels(formatShortInterval(conflict), explanation)}
+      title={formatShortInterval(conflict)}
+      subtitle={explanation}
       action={<ConflictAction {...props} />}
+      stacksAction
       divider={divider}
     />
   );

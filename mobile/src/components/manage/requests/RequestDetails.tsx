@@ -8,7 +8,7 @@ import { useTranslation } from '../../../locales';
 import { formatRecurrence } from '../../../schedule/labels';
 import { formatDate, formatTimeRange, joinLabels } from '../../../utils/format';
 import { formatApartment } from '../../../utils/manageText';
-import { FieldStack, Notice, SheetContent, showToast, TextPanel, WriteButton } from '../../ui';
+import { Button, FieldStack, Notice, SheetContent, showToast, TextPanel, WriteButton } from '../../ui';
 import { ConfirmedAction } from '../ConfirmedAction';
 import { ConflictRow } from './ConflictRow';
 import { EndFixedTimeAction } from './EndFixedTimeAction';
@@ -58,11 +58,14 @@ export function RequestDetails({ request, onClose }: RequestDetailsProps) {
         request.status === 'pending' ? (
           decisionButtons
         ) : (
-          <EndFixedTimeAction
-            requestId={id}
-            apartmentLabel={apartmentLabel}
-            onEnded={() => closeWithToast(t('manage.requests.endedToast'))}
-          />
+          <>
+            <Button variant="tonal" label={t('common.done')} onPress={onClose} />
+            <EndFixedTimeAction
+              requestId={id}
+              apartmentLabel={apartmentLabel}
+              onEnded={() => closeWithToast(t('manage.requests.endedToast'))}
+            />
+          </>
         )
       }
     >

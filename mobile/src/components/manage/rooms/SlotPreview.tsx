@@ -46,7 +46,7 @@ export function SlotPreview({ slotTimes, openDayCount }: SlotPreviewProps) {
   const colors = useColors();
   return (
     <View style={styles.preview}>
-      <View accessible aria-live="polite" style={styles.summary}>
+      <View accessible style={styles.summary}>
         <AppText variant="heading">{t('manage.rooms.slotsPerDay', { count: slotTimes.length })}</AppText>
         <AppText variant="value" color="onSurfaceVariant">
           {t('manage.rooms.slotsPerWeek', { slotCount: slotTimes.length * openDayCount })}
