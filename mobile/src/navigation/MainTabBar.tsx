@@ -17,7 +17,8 @@ const TAB_ICONS: Record<TabName, IconName> = {
   Settings: 'cog-outline',
 };
 
-/** With less window width per tab, the German labels do not fit and only the active tab shows its own. */
+/** A narrower window cannot hold the German labels, so only the active tab shows its own. */
+const MIN_LABELED_WINDOW_WIDTH = 340;
 const MIN_WIDTH_PER_LABELED_TAB = 76;
 
 /** With this much, a short label's tab can be as wide as its neighbours. */
@@ -28,8 +29,9 @@ export function MainTabBar({ state, navigation }: BottomTabBarProps) {
   const colors = useColors();
   const bottom = useBottomMargin();
   const { width, fontScale } = useWindowDimensions();
-  const widthPerTab = width / state.routes.length / Math.min(fontScale, DISPLAY_MAX_FONT_SCALE);
-  const showsAllLabels = widthPerTab >= MIN_WIDTH_PER_LABELED_TAB;
+  const scaledWidth = width / Math.min(fontScale, DISPLAY_MAX_FONT_SCALE);
+  const widthPerTab = scaledWidth / state.routes.length;
+  const showsAllLabels = scaledWidth >= MIN_LABELED_WINDOW_WIDTH && widthPerTab >= MIN_WIDTH_PER_LABELED_TAB;
 
   return (
     <>

@@ -9,6 +9,9 @@ export const fontAssets = {
 /** Display text is large already, so it follows the phone's text size only up to this factor. */
 export const DISPLAY_MAX_FONT_SCALE = 1.3;
 
+/** Headings keep up with the body text under them, and buttons leave room for the content above them. */
+export const LABEL_MAX_FONT_SCALE = 1.6;
+
 // The font file is the bold cut; a bold `fontWeight` would make Android fall back to the system font.
 const displayFace: TextStyle = { fontFamily: DISPLAY_FONT, fontWeight: 'normal' };
 const countdownFace: TextStyle = { ...displayFace, fontVariant: ['tabular-nums'] };
@@ -32,10 +35,10 @@ export const textVariants = {
 
 export type TextVariant = keyof typeof textVariants;
 
-/** The mean width of a character of the display font, as a share of its size. */
+/** The mean width of a character as a share of its size. */
 const CHARACTER_WIDTH_RATIO = 0.54;
 
-/** Estimates the width in points of `text` in a variant of the display font. */
+/** Estimates the width in points of `text` at the normal text size. */
 export function estimateTextWidth(text: string, variant: TextVariant): number {
   return text.length * textVariants[variant].fontSize * CHARACTER_WIDTH_RATIO;
 }

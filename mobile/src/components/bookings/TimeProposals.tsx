@@ -11,6 +11,7 @@ import { convertTimeToMinutes } from '../../utils/calendar';
 import { formatDuration } from '../../utils/format';
 import { ChipField } from '../ui';
 
+const DURATION_CHIP_WIDTH = 108;
 const WHOLE_DAY = 'wholeDay';
 
 type TimeProposalsProps = { room: Room; range: MinuteRange | null; onChange: (range: MinuteRange) => void };
@@ -37,6 +38,7 @@ export function TimeProposals({ room, range, onChange }: TimeProposalsProps) {
         onChange={(newStart) => onChange(moveRange(room, range, newStart))}
       />
       <ChipField<number | typeof WHOLE_DAY>
+        minChipWidth={DURATION_CHIP_WIDTH}
         label={t('bookings.form.duration')}
         options={[
           ...durations.map((minutes) => ({ value: minutes, label: formatDuration(minutes) })),

@@ -2,7 +2,7 @@ import { StyleSheet, TextInput, View } from 'react-native';
 
 import { useChangeAnnouncement } from '../../hooks/useAnnouncement';
 import { useTranslation } from '../../locales';
-import { spacing, textVariants, useAppTheme } from '../../theme';
+import { DISPLAY_MAX_FONT_SCALE, spacing, textVariants, useAppTheme } from '../../theme';
 import { MAX_TIMER_MINUTES, MIN_TIMER_MINUTES, stepDuration } from '../../timers/timer';
 import { AppText, RoundButton } from '../ui';
 
@@ -46,7 +46,13 @@ export function DurationStepper({ text, onChangeText, onSubmit }: DurationSteppe
             { color: colors.onSurface, width: DIGIT_WIDTH * Math.max(1, text.length) + spacing.xxs },
           ]}
         />
-        <AppText variant="value" color="onSurfaceVariant" aria-hidden style={styles.unit}>
+        <AppText
+          variant="value"
+          color="onSurfaceVariant"
+          aria-hidden
+          maxFontSizeMultiplier={DISPLAY_MAX_FONT_SCALE}
+          style={styles.unit}
+        >
           {t('session.timer.unit')}
         </AppText>
       </View>

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useNotificationPermission } from '../../hooks/useNotificationPermission';
 import { useTranslation } from '../../locales';
-import { spacing } from '../../theme';
+import { GUTTER, spacing } from '../../theme';
 import { hidePermissionExplanation, usePermissionStore } from '../../timers/permissionStore';
 import { Button, IconAvatar, Sheet, SheetContent } from '../ui';
 
@@ -40,4 +40,4 @@ export function PermissionExplanationSheet() {
   );
 }
 
-const styles = StyleSheet.create({ icon: { paddingHorizontal: spacing.xl, paddingBottom: spacing.md } });
+const styles = StyleSheet.create({ icon: { paddingHorizontal: GUTTER, paddingBottom: spacing.md } });

@@ -7,7 +7,7 @@ import { spacing } from '../../theme';
 import { MAX_TIMER_MINUTES, MIN_TIMER_MINUTES, parseDuration } from '../../timers/timer';
 import { removeTimers } from '../../timers/timerStore';
 import { MINUTE_MS } from '../../utils/calendar';
-import { Button, ChipGrid, Notice, SheetContent } from '../ui';
+import { Button, ChipGrid, Notice, SheetContent, useIsLargeText } from '../ui';
 import { DurationStepper } from './DurationStepper';
 import { startTimerWithFeedback } from './timerActions';
 import { TimerEndNotice } from './TimerEndNotice';
@@ -19,6 +19,7 @@ type TimerFormProps = TimerSheetTarget & { isFinished: boolean; onClose: () => v
 
 export function TimerForm({ subject, presetMin, warning, isFinished, onClose }: TimerFormProps) {
   const t = useTranslation();
+  const isLargeText = useIsLargeText();
   const [durationText, setDurationText] = useState(String(presetMin));
   const currentMinute = useClockSelector(floorToMinute);
   const durationMin = parseDuration(durationText);
@@ -49,7 +50,7 @@ export function TimerForm({ subject, presetMin, warning, isFinished, onClose }: 
         {warning ? <Notice message={warning} /> : null}
         <DurationStepper text={durationText} onChangeText={setDurationText} onSubmit={submitDuration} />
         <ChipGrid
-          columnCount={COMMON_DURATIONS_MIN.length}
+          columnCount={isLargeText ? 3 : COMMON_DURATIONS_MIN.length}
           label={t('session.timer.question')}
           options={COMMON_DURATIONS_MIN.map((minutes) => ({
             value: minutes,

@@ -1,6 +1,6 @@
 import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { sizes, spacing, useColors, type ColorToken } from '../../theme';
+import { LABEL_MAX_FONT_SCALE, sizes, spacing, useColors, type ColorToken } from '../../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
@@ -60,7 +60,13 @@ export function Button({
       <View style={[styles.content, compact && styles.compactContent]}>
         {loading && <ActivityIndicator color={colors[foreground]} aria-hidden />}
         {icon && !loading && <Icon name={icon} size={compact ? 18 : 20} color={foreground} />}
-        <AppText variant={compact ? 'label' : 'bodyStrong'} color={foreground} centered style={styles.label}>
+        <AppText
+          variant={compact ? 'label' : 'bodyStrong'}
+          color={foreground}
+          centered
+          maxFontSizeMultiplier={LABEL_MAX_FONT_SCALE}
+          style={styles.label}
+        >
           {label}
         </AppText>
       </View>

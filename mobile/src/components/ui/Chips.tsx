@@ -18,6 +18,7 @@ type ChipProps = {
   /** Replaces `label` for screen readers. */
   accessibilityLabel?: string;
   disabled?: boolean;
+  maxFontSizeMultiplier?: number;
   style?: StyleProp<ViewStyle>;
 };
 
@@ -29,6 +30,7 @@ export function Chip({
   role = 'radio',
   accessibilityLabel,
   disabled,
+  maxFontSizeMultiplier,
   style,
 }: ChipProps) {
   const colors = useColors();
@@ -43,7 +45,7 @@ export function Chip({
       onPress={onPress}
       style={[styles.chip, { backgroundColor: colors[background] }, disabled && styles.disabled, style]}
     >
-      <AppText variant="label" color={foreground} centered>
+      <AppText variant="label" color={foreground} centered maxFontSizeMultiplier={maxFontSizeMultiplier}>
         {label}
       </AppText>
     </Touchable>
@@ -63,14 +65,17 @@ export type ChipGroupProps<Value> = {
 };
 
 /** A single choice among chips that wrap. */
-export function ChipGroup<Value>(props: ChipGroupProps<Value> & { style?: StyleProp<ViewStyle> }) {
-  const { label, options, value, onChange, style } = props;
+export function ChipGroup<Value>(
+  props: ChipGroupProps<Value> & Pick<ChipProps, 'maxFontSizeMultiplier' | 'style'>,
+) {
+  const { label, options, value, onChange, maxFontSizeMultiplier, style } = props;
   return (
     <View role="radiogroup" aria-label={label} style={[styles.group, style]}>
       {options.map(({ value: optionValue, ...chipProps }) => (
         <Chip
           key={String(optionValue)}
           {...chipProps}
+          maxFontSizeMultiplier={maxFontSizeMultiplier}
           selected={optionValue === value}
           onPress={() => onChange(optionValue)}
         />

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { spacing, type Tone } from '../../theme';
+import { LABEL_MAX_FONT_SCALE, spacing, type Tone } from '../../theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import type { IconName } from './Icon';
@@ -19,7 +19,13 @@ export function EmptyState({ icon, title, message, tone = 'primary', action }: E
   return (
     <View style={styles.container}>
       <IconAvatar icon={icon} tone={tone} size={72} />
-      <AppText variant="heading" role="heading" centered style={styles.title}>
+      <AppText
+        variant="heading"
+        role="heading"
+        maxFontSizeMultiplier={LABEL_MAX_FONT_SCALE}
+        centered
+        style={styles.title}
+      >
         {title}
       </AppText>
       <AppText variant="value" color="onSurfaceVariant" centered style={styles.message}>

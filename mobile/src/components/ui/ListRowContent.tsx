@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { useIsNarrow } from '../../hooks/useIsNarrow';
-import { GUTTER, sizes, spacing, type ColorToken, type Tone } from '../../theme';
+import { estimateWordWidth, GUTTER, sizes, spacing, type ColorToken, type Tone } from '../../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { IconAvatar } from './IconAvatar';
@@ -11,6 +11,8 @@ import { useIsLargeText } from './useIsLargeText';
 
 /** A title and a badge with more characters than this do not share a line on a 390 pt phone. */
 const MAX_SHARED_LINE_LENGTH = 28;
+/** The width that a picture or a control beside the title takes, with its gap. */
+const SIDE_WIDTH = 60;
 
 export type ListRowContentProps = {
   title: string;
@@ -40,9 +42,26 @@ function RowIcon({ icon, avatarTone, titleColor }: ListRowContentProps & { icon:
   return avatarTone ? <IconAvatar icon={icon} tone={avatarTone} /> : <Icon name={icon} color={titleColor} />;
 }
 
+/** Gives the title a size at which its longest word does not break in the middle. */
+function RowTitle({ title, titleColor, icon, leading, trailing }: ListRowContentProps) {
+  const { width } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
+  const sideCount = [icon ? !isLargeText : leading, trailing].filter(Boolean).length;
+  const fittingScale = (width - 2 * GUTTER - sideCount * SIDE_WIDTH) / estimateWordWidth(title, 'body');
+  return (
+    <AppText
+      variant={fittingScale < 1 ? 'value' : 'body'}
+      color={titleColor}
+      maxFontSizeMultiplier={Math.max(fittingScale, 1)}
+    >
+      {title}
+    </AppText>
+  );
+}
+
 /** The layout inside a `ListRow`. It stacks whatever would squeeze the title. */
 export function ListRowContent(props: ListRowContentProps & { style: StyleProp<ViewStyle> }) {
-  const { title, subtitle, titleColor, subtitleColor = 'onSurfaceVariant', icon, value, badges = [] } = props;
+  const { title, subtitle, subtitleColor = 'onSurfaceVariant', icon, value, badges = [] } = props;
   const isNarrow = useIsNarrow();
   const isLargeText = useIsLargeText();
   const badgeViews = badges.map((badge) => <StatusBadge key={badge.label} {...badge} />);
@@ -60,7 +79,7 @@ export function ListRowContent(props: ListRowContentProps & { style: StyleProp<V
     <View style={[styles.content, props.style]}>
       {icon ? <RowIcon {...props} icon={icon} /> : props.leading}
       <View style={styles.texts}>
-        <AppText color={titleColor}>{title}</AppText>
+        <RowTitle {...props} />
         {subtitle ? (
           <AppText variant="secondary" color={subtitleColor}>
             {subtitle}

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { spacing } from '../../theme';
+import { LABEL_MAX_FONT_SCALE, spacing } from '../../theme';
 import { AppText } from './AppText';
 
 type SectionHeadingProps = {
@@ -12,7 +12,12 @@ type SectionHeadingProps = {
 
 export function SectionHeading({ title, isFirst = false }: SectionHeadingProps) {
   return (
-    <AppText variant="heading" role="heading" style={[styles.section, isFirst && styles.first]}>
+    <AppText
+      variant="heading"
+      role="heading"
+      maxFontSizeMultiplier={LABEL_MAX_FONT_SCALE}
+      style={[styles.section, isFirst && styles.first]}
+    >
       {title}
     </AppText>
   );

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useIsOnline } from '../../context/networkStore';
 import { useTranslation } from '../../locales';
-import { spacing } from '../../theme';
+import { LABEL_MAX_FONT_SCALE, spacing } from '../../theme';
 import { describeError } from '../../utils/describeError';
 import { AppText } from './AppText';
 import { Button, type ButtonProps } from './Button';
@@ -26,7 +26,13 @@ export function WriteButton(props: WriteButtonProps) {
     <View style={styles.container}>
       {canWrite && write.error && <Notice tone="error" message={describeError(write.error)} />}
       {!canWrite && (
-        <AppText variant="secondary" color="onSurfaceVariant" centered role="alert">
+        <AppText
+          variant="secondary"
+          color="onSurfaceVariant"
+          centered
+          role="alert"
+          maxFontSizeMultiplier={LABEL_MAX_FONT_SCALE}
+        >
           {offlineReason ?? t('common.offline.writeDisabled')}
         </AppText>
       )}

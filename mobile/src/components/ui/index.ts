@@ -11,6 +11,7 @@ export { ScreenDiscardGuard, SheetDiscardGuard } from './DiscardGuards';
 export { EmptyState } from './EmptyState';
 export { FieldError } from './FieldError';
 export { FieldGroup, FieldRow, FieldStack } from './FieldLayout';
+export { FilterChips } from './FilterChips';
 export { FittedTitle } from './FittedTitle';
 export { FormTextField, FormTimeField } from './FormFields';
 export { FormNumberField } from './FormNumberField';

@@ -100,7 +100,7 @@ export const schedule = {
         'Jede Wohnung hat hier %{count} Reservationen pro Woche, damit alle drankommen. Stornieren Sie eine oder wählen Sie eine andere Woche.',
     },
     flatmate: 'Von jemandem in Ihrer Wohnung reserviert',
-    nextWeek: 'Nächste Woche anzeigen',
+    nextWeek: 'Zur nächsten Woche',
   },
   taken: {
     byApartment: 'Belegt von Wohnung %{label}',

@@ -97,7 +97,7 @@ export const settings = {
         text: 'Ihre kommenden Waschzeiten, ob Sie eingecheckt sind, und Ihre Angaben beim Auschecken.',
       },
       reports: {
-        title: 'Problemmeldungen',
+        title: 'Gemeldete Probleme',
         text: 'Ihre Wohnung, Beschreibung und Foto. Fotos werden ohne Standort gespeichert.',
       },
       support: {

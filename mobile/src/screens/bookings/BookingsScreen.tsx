@@ -9,12 +9,11 @@ import { FixedTimeSection } from '../../components/bookings/FixedTimeSection';
 import { MonthHeading } from '../../components/bookings/MonthHeading';
 import { WaitlistSection } from '../../components/bookings/WaitlistSection';
 import { CancelBookingSheet } from '../../components/session/CancelBookingSheet';
-import { ChipGroup, EmptyState, ListScreen, TabHeader } from '../../components/ui';
+import { EmptyState, FilterChips, ListScreen, TabHeader } from '../../components/ui';
 import { invalidateScopes } from '../../context/queryCache';
 import { useUpcomingBookings } from '../../hooks/useBookings';
 import { usePastBookings } from '../../hooks/usePastBookings';
 import { useTranslation } from '../../locales';
-import { GUTTER, spacing } from '../../theme';
 
 const SCOPES: Schema['BookingScope'][] = ['upcoming', 'past'];
 
@@ -45,12 +44,11 @@ export function BookingsScreen() {
         header={
           <>
             <TabHeader title={t('bookings.title')} />
-            <ChipGroup
+            <FilterChips
               label={t('bookings.title')}
               options={SCOPES.map((value) => ({ value, label: t(`bookings.scopes.${value}`) }))}
               value={scope}
               onChange={setScope}
-              style={styles.scopes}
             />
           </>
         }
@@ -85,6 +83,5 @@ export function BookingsScreen() {
 }
 
 const styles = StyleSheet.create({
-  scopes: { paddingHorizontal: GUTTER, paddingBottom: spacing.xs },
   content: { paddingTop: 0 },
 });

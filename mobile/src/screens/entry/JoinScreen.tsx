@@ -5,7 +5,7 @@ import { AppText, RoundButton } from '../../components/ui';
 import { useMe } from '../../hooks/useMe';
 import { useTranslation } from '../../locales';
 import type { RootScreenProps } from '../../navigation/routes';
-import { GUTTER, spacing } from '../../theme';
+import { DISPLAY_MAX_FONT_SCALE, GUTTER, spacing } from '../../theme';
 
 /** The only screen of a user without a building, so its header stands in for the Help and Settings tabs. */
 export function JoinScreen({ navigation }: RootScreenProps<'Join'>) {
@@ -13,7 +13,13 @@ export function JoinScreen({ navigation }: RootScreenProps<'Join'>) {
   const email = useMe().data?.email;
   const header = (
     <View style={styles.header}>
-      <AppText variant="secondary" color="onSurfaceVariant" numberOfLines={1} style={styles.email}>
+      <AppText
+        variant="secondary"
+        color="onSurfaceVariant"
+        numberOfLines={1}
+        maxFontSizeMultiplier={DISPLAY_MAX_FONT_SCALE}
+        style={styles.email}
+      >
         {email}
       </AppText>
       <RoundButton

@@ -1,13 +1,11 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 
 import type { Schema } from '../../api/types';
 import { FaultDetails } from '../../components/manage/faults/FaultDetails';
 import { ResolvedFaultList, UnresolvedFaultList } from '../../components/manage/faults/FaultLists';
 import type { ManageScreenProps } from '../../components/manage/withManagerMembership';
-import { ChipGroup, Sheet, StackHeader } from '../../components/ui';
+import { FilterChips, Sheet, StackHeader } from '../../components/ui';
 import { useTranslation } from '../../locales';
-import { GUTTER, spacing } from '../../theme';
 
 const FILTERS = ['open', 'resolved'] as const;
 
@@ -24,12 +22,11 @@ export function FaultsScreen({ membership }: ManageScreenProps<'ManageFaults'>) 
         header={
           <>
             <StackHeader title={t('manage.faults.title')} subtitle={membership.buildingName} />
-            <ChipGroup
+            <FilterChips
               label={t('manage.faults.title')}
               options={FILTERS.map((value) => ({ value, label: t(`problems.status.${value}`) }))}
               value={filter}
               onChange={setFilter}
-              style={styles.filters}
             />
           </>
         }
@@ -44,5 +41,3 @@ export function FaultsScreen({ membership }: ManageScreenProps<'ManageFaults'>) 
     </>
   );
 }
-
-const styles = StyleSheet.create({ filters: { paddingHorizontal: GUTTER, paddingVertical: spacing.xs } });

@@ -77,7 +77,7 @@ test('the shared message is in the chosen language, with code, expiry and downlo
   await pressControl('Share message');
 
   expect(share.mock.lastCall?.[0].message).toMatch(
-    /^Guten Tag.*Lindenstrasse 12.*ABCD-2345.*10\. Februar 2027.*https:\/\/example\.ch\/oblo/s,
+    /^Guten Tag.*Lindenstrasse 12.*ABCD-2345.*10\.\sFebruar 2027.*https:\/\/example\.ch\/oblo/s,
   );
 });
 

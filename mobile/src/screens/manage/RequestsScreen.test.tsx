@@ -77,7 +77,7 @@ test('a conflicting booking is cancelled from the list, with a proposed reason',
 
 test('a conflicting fixed time is ended from the list', async () => {
   await approveWithConflict(buildConflict({ type: 'fixed_time', fixedRequestId: 'request-2' }));
-  await pressControl(/^End, Tue 19 Jan/);
+  await pressControl(/^End fixed time, Tue 19 Jan/);
   await pressControl('End fixed time');
 
   expect(fakeServer.getRequests('POST /fixed-requests/request-2/end')).toHaveLength(1);
@@ -92,7 +92,7 @@ test('a conflicting checked-in booking cannot be cancelled', async () => {
 
 test('a week over the limit leads to the bookings', async () => {
   await approveWithConflict(buildConflict({ type: 'weekly_limit' }));
-  await pressControl(/^View, Tue 19 Jan/);
+  await pressControl(/^View bookings, Tue 19 Jan/);
 
   expect(screen.getByRole('heading', { name: 'Upcoming bookings' })).toBeOnTheScreen();
 });

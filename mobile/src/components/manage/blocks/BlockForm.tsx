@@ -9,7 +9,7 @@ import { getServerTime } from '../../../context/serverClock';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useConflictWrite } from '../../../hooks/useManageWrite';
 import { useTranslation } from '../../../locales';
-import { spacing } from '../../../theme';
+import { DISPLAY_MAX_FONT_SCALE, spacing } from '../../../theme';
 import { convertPeriodToInterval, formatPeriod, WHOLE_DAY, type DateRange } from '../../../utils/blockPeriod';
 import { getLocalDate } from '../../../utils/calendar';
 import {
@@ -75,6 +75,7 @@ export function BlockForm({ header, rooms, defaultRoom, timezone, onCreated }: B
             color={isDayMissing ? 'error' : 'onSurfaceVariant'}
             role={isDayMissing ? 'alert' : undefined}
             centered
+            maxFontSizeMultiplier={DISPLAY_MAX_FONT_SCALE}
             style={styles.period}
           >
             {period ? formatPeriod(period) : t('manage.blocks.dayRequired')}

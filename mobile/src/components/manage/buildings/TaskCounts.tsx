@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Schema } from '../../../api/types';
 import { useTranslation } from '../../../locales';
 import { radii, spacing } from '../../../theme';
-import { AppText, Touchable } from '../../ui';
+import { AppText, Touchable, useIsLargeText } from '../../ui';
 
 export const TASKS = {
   faults: { countField: 'openFaultCount', route: 'ManageFaults', tone: 'warning' },
@@ -23,8 +23,9 @@ type TaskCountsProps = { buildings: Schema['Building'][]; onSelect: (type: TaskT
 /** The large totals of what waits for the manager in `buildings`. */
 export function TaskCounts({ buildings, onSelect }: TaskCountsProps) {
   const t = useTranslation();
+  const isLargeText = useIsLargeText();
   return (
-    <View style={styles.row}>
+    <View style={[styles.counts, !isLargeText && styles.row]}>
       {TASK_TYPES.map((type) => {
         const count = buildings.reduce((sum, building) => sum + countTasks(building, type), 0);
         const label = t(`manage.tasks.${type}.total`, { count });
@@ -52,7 +53,8 @@ export function TaskCounts({ buildings, onSelect }: TaskCountsProps) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.md, marginHorizontal: -spacing.xs },
+  counts: { marginHorizontal: -spacing.xs },
+  row: { flexDirection: 'row', gap: spacing.md },
   count: {
     flexShrink: 1,
     borderRadius: radii.field,

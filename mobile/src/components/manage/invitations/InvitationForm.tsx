@@ -5,6 +5,7 @@ import { createInvitation } from '../../../api/managedInvitations';
 import type { Membership, Schema } from '../../../api/types';
 import { useManageWrite } from '../../../hooks/useManageWrite';
 import { useTranslation } from '../../../locales';
+import { sizes } from '../../../theme';
 import {
   getExpiryInstant,
   getProposedInvitation,
@@ -76,6 +77,7 @@ export function InvitationForm({ membership, defaultRole, onCreated }: Invitatio
           range={limits.MaxUses}
         />
         <ChipField
+          minChipWidth={sizes.timeChip}
           label={t('manage.invitations.validFor')}
           options={VALID_DAY_OPTIONS.map((count) => ({
             value: count,

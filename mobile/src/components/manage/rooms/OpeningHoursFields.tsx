@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { hasErrorCode } from '../../../api/apiError';
 import { limits } from '../../../api/limits';
+import { useIsNarrow } from '../../../hooks/useIsNarrow';
 import { useTranslation } from '../../../locales';
 import { spacing } from '../../../theme';
 import { describeError } from '../../../utils/describeError';
@@ -16,6 +17,7 @@ const SLOT_STEP_MINUTES = 30;
 function WeekdaysField({ control }: { control: Control<RoomValues> }) {
   const t = useTranslation();
   const { field } = useController({ control, name: 'openWeekdays', rules: { required: true } });
+  const isNarrow = useIsNarrow();
   const isOpen = (weekday: number) => field.value.includes(weekday);
   const toggleWeekday = (toggled: number) =>
     field.onChange(WEEKDAYS.filter((weekday) => isOpen(weekday) !== (weekday === toggled)));
@@ -34,7 +36,7 @@ function WeekdaysField({ control }: { control: Control<RoomValues> }) {
             accessibilityLabel={formatWeekday(weekday)}
             selected={isOpen(weekday)}
             onPress={() => toggleWeekday(weekday)}
-            style={styles.weekday}
+            style={[styles.weekday, isNarrow && styles.narrowWeekday]}
           />
         ))}
       </View>
@@ -83,5 +85,7 @@ export function OpeningHoursFields({ control, previewError }: OpeningHoursFields
 
 const styles = StyleSheet.create({
   weekdays: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xxs },
-  weekday: { paddingHorizontal: spacing.xs },
+  weekday: { flexGrow: 1, paddingHorizontal: spacing.xxs },
+  // Seven touch targets do not fit on one line, so they wrap as four and three.
+  narrowWeekday: { flexBasis: '22%' },
 });

@@ -1,8 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
 import type { Schema } from '../../../api/types';
+import { useIsNarrow } from '../../../hooks/useIsNarrow';
 import { useTranslation } from '../../../locales';
-import { spacing, useColors } from '../../../theme';
+import { DISPLAY_MAX_FONT_SCALE, spacing, useColors } from '../../../theme';
 import { convertTimeToMinutes } from '../../../utils/calendar';
 import { formatTimeRange } from '../../../utils/format';
 import { AppText } from '../../ui';
@@ -43,6 +44,7 @@ type SlotPreviewProps = { slotTimes: Schema['SlotTime'][]; openDayCount: number 
 /** The slots of an open day: their number, their position in the 24 hours, and their times. */
 export function SlotPreview({ slotTimes, openDayCount }: SlotPreviewProps) {
   const t = useTranslation();
+  const cellWidth = useIsNarrow() ? '50%' : '33.3%';
   const colors = useColors();
   return (
     <View style={styles.preview}>
@@ -55,9 +57,14 @@ export function SlotPreview({ slotTimes, openDayCount }: SlotPreviewProps) {
       <DayTimeline slotTimes={slotTimes} />
       <View style={styles.times}>
         {slotTimes.map((slotTime) => (
-          <View key={slotTime.startTime} style={styles.timeCell}>
+          <View key={slotTime.startTime} style={[styles.timeCell, { width: cellWidth }]}>
             <View style={[styles.time, { backgroundColor: colors.primaryContainer }]}>
-              <AppText variant="badge" color="primary" centered>
+              <AppText
+                variant="badge"
+                color="primary"
+                centered
+                maxFontSizeMultiplier={DISPLAY_MAX_FONT_SCALE}
+              >
                 {formatTimeRange(slotTime)}
               </AppText>
             </View>
@@ -83,6 +90,6 @@ const styles = StyleSheet.create({
   segmentFill: { flex: 1, borderRadius: spacing.xxs },
   axis: { flexDirection: 'row', justifyContent: 'space-between' },
   times: { flexDirection: 'row', flexWrap: 'wrap', margin: -2 },
-  timeCell: { minWidth: '33.3%', padding: 2 },
+  timeCell: { padding: 2 },
   time: { borderRadius: spacing.xs, paddingVertical: 6 },
 });
