@@ -6,11 +6,6 @@ import (
 	"oblo/api"
 )
 
-func (h *handlers) GetSchedule(ctx context.Context, request api.GetScheduleRequestObject) (api.GetScheduleResponseObject, error) {
-	schedule, err := h.Booking.GetSchedule(ctx, getUserID(ctx), request.ID, request.Params.Week)
-	return api.GetSchedule200JSONResponse(schedule), err
-}
-
 func (h *handlers) ListBookings(ctx context.Context, request api.ListBookingsRequestObject) (api.ListBookingsResponseObject, error) {
 	list, err := h.Booking.ListBookings(ctx, getUserID(ctx), request.Params)
 	return api.ListBookings200JSONResponse(list), err
