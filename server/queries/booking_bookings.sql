@@ -79,6 +79,13 @@ WHERE m.id = b.membership_id AND b.id = ANY (ARRAY(
 ))
 RETURNING b.id, b.room_id, b.starts_at, b.ends_at, m.user_id;
 
+-- name: ShareLockUserRooms :exec
+SELECT r.id FROM rooms r
+JOIN memberships m ON m.building_id = r.building_id
+WHERE m.user_id = @user_id AND m.active
+ORDER BY r.building_id, r.id
+FOR SHARE OF r;
+
 -- name: RescheduleReminders :exec
 UPDATE bookings b
 SET remind_at = get_remind_at(u.reminder_on, u.reminder_lead_min, b.starts_at, b.created_at)

@@ -39,11 +39,11 @@ UPDATE fixed_requests SET status = 'rejected', decided_by = @decided_by::uuid, c
 -- A NULL id or membership_id does not filter.
 UPDATE fixed_requests f
 SET status = 'ended', next_date = NULL, next_due_at = NULL, closed_at = @now::timestamptz
-FROM memberships m
-WHERE m.id = f.membership_id AND f.room_id = @room_id AND f.status IN ('pending', 'approved')
+FROM memberships m, fixed_requests previous
+WHERE m.id = f.membership_id AND previous.id = f.id AND f.room_id = @room_id AND f.status IN ('pending', 'approved')
     AND (sqlc.narg(id)::uuid IS NULL OR f.id = sqlc.narg(id)::uuid)
     AND (sqlc.narg(membership_id)::uuid IS NULL OR f.membership_id = sqlc.narg(membership_id)::uuid)
-RETURNING f.id, f.weekday, f.start_min, f.duration_min, m.user_id;
+RETURNING f.id, f.weekday, f.start_min, f.duration_min, m.user_id, previous.status = 'pending' AS was_pending;
 
 -- name: SetNextOccurrence :exec
 UPDATE fixed_requests SET next_date = @next_date, next_due_at = @next_due_at::timestamptz WHERE id = @id;

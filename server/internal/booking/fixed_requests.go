@@ -145,7 +145,11 @@ func (e *editor) endFixedRequests(ctx context.Context, filter db.EndFixedRequest
 		if cause != cancelledByManager {
 			continue
 		}
-		if err := e.notify(ctx, row.UserID, notification.NewFixedTimeEnded(e.toNotificationFixedTime(fixed))); err != nil {
+		newContent := notification.NewFixedTimeEnded
+		if row.WasPending {
+			newContent = notification.NewFixedTimeRejected
+		}
+		if err := e.notify(ctx, row.UserID, newContent(e.toNotificationFixedTime(fixed))); err != nil {
 			return err
 		}
 	}
@@ -187,6 +191,7 @@ func (c *calendar) checkOpeningHours(fixed *fixedTime) error {
 
 func (e *editor) toNotificationFixedTime(fixed *fixedTime) notification.FixedTime {
 	return notification.FixedTime{
+		RequestID:   fixed.id,
 		RoomID:      e.room.ID,
 		Weekday:     fixed.weekday,
 		StartMinute: fixed.clockRange.StartMin,

@@ -69,6 +69,10 @@ func (s *Service) ApplyRoomSettings(ctx context.Context, tx *transaction.Tx, roo
 
 // RescheduleReminders adapts a user's pending reminders to the reminder settings that tx has stored.
 func (s *Service) RescheduleReminders(ctx context.Context, tx *transaction.Tx, userID uuid.UUID) error {
+	// An editor may be changing the same bookings in another order, which would deadlock.
+	if err := tx.Queries.ShareLockUserRooms(ctx, userID); err != nil {
+		return fmt.Errorf("lock rooms of user: %w", err)
+	}
 	if err := tx.Queries.RescheduleReminders(ctx, db.RescheduleRemindersParams{UserID: userID, Now: s.clock.Now()}); err != nil {
 		return fmt.Errorf("reschedule reminders: %w", err)
 	}
