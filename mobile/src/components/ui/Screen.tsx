@@ -4,9 +4,7 @@ import {
   FlatList,
   KeyboardAvoidingView,
   RefreshControl,
-  ScrollView,
   StyleSheet,
-  View,
   type FlatListProps,
   type ScrollViewProps,
   type StyleProp,
@@ -16,8 +14,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBottomInset, useKeyboardOffset } from '../../hooks/useBottomInset';
 import { GUTTER, spacing, useColors } from '../../theme';
+import { ContentScrollView } from './ContentScrollView';
 import { NetworkStatusBanner } from './NetworkStatusBanner';
 import { QueryFallback, type QueryState } from './QueryContent';
+import { useFooter } from './useFooter';
 
 type FrameProps = {
   /** A `TabHeader` or `StackHeader`. */
@@ -29,11 +29,10 @@ type FrameProps = {
   children: ReactNode;
 };
 
-function Frame({ header, footer, hidesOfflineBanner, children }: FrameProps) {
+function Frame({ header, hidesOfflineBanner, children }: Omit<FrameProps, 'footer'>) {
   const colors = useColors();
   const { top } = useSafeAreaInsets();
   const keyboardOffset = useKeyboardOffset();
-  const bottomInset = useBottomInset();
   return (
     <KeyboardAvoidingView
       behavior="padding"
@@ -43,7 +42,6 @@ function Frame({ header, footer, hidesOfflineBanner, children }: FrameProps) {
       {header}
       {!hidesOfflineBanner && <NetworkStatusBanner />}
       {children}
-      {footer ? <View style={[styles.footer, { paddingBottom: bottomInset }]}>{footer}</View> : null}
     </KeyboardAvoidingView>
   );
 }
@@ -54,9 +52,11 @@ type ScrollOptions = {
   contentStyle?: StyleProp<ViewStyle>;
 };
 
-function useScrollProps({ onRefresh, contentStyle }: ScrollOptions, hasFooter: boolean) {
+function useScrollLayout({ onRefresh, contentStyle, footer }: ScrollOptions & Pick<FrameProps, 'footer'>) {
   const colors = useColors();
   const bottomInset = useBottomInset();
+  const { pinnedFooter, scrollingFooter } = useFooter(footer, bottomInset);
+  const hasFooter = pinnedFooter !== undefined;
   const [isRefreshing, setRefreshing] = useState(false);
 
   function refreshContent(): void {
@@ -64,8 +64,7 @@ function useScrollProps({ onRefresh, contentStyle }: ScrollOptions, hasFooter: b
     void onRefresh?.().finally(() => setRefreshing(false));
   }
 
-  return {
-    keyboardShouldPersistTaps: 'handled' as const,
+  const scrollProps = {
     contentContainerStyle: [
       styles.content,
       { paddingBottom: spacing.md + (hasFooter ? 0 : bottomInset) },
@@ -81,24 +80,27 @@ function useScrollProps({ onRefresh, contentStyle }: ScrollOptions, hasFooter: b
       />
     ),
   };
+  return { scrollProps, hasFooter, pinnedFooter, scrollingFooter };
 }
 
 type ScreenProps = FrameProps & ScrollOptions & Pick<ScrollViewProps, 'stickyHeaderIndices'>;
 
 /** A scrolling screen inside the gutter, clear of the safe areas, the tab bar and the keyboard. */
 export function Screen({
-  onRefresh,
-  contentStyle,
+  header,
+  hidesOfflineBanner,
   stickyHeaderIndices,
   children,
-  ...frameProps
+  ...options
 }: ScreenProps) {
-  const scrollProps = useScrollProps({ onRefresh, contentStyle }, Boolean(frameProps.footer));
+  const { scrollProps, hasFooter, pinnedFooter, scrollingFooter } = useScrollLayout(options);
   return (
-    <Frame {...frameProps}>
-      <ScrollView {...scrollProps} stickyHeaderIndices={stickyHeaderIndices}>
+    <Frame header={header} hidesOfflineBanner={hidesOfflineBanner}>
+      <ContentScrollView {...scrollProps} hasFooter={hasFooter} stickyHeaderIndices={stickyHeaderIndices}>
         {children}
-      </ScrollView>
+        {scrollingFooter}
+      </ContentScrollView>
+      {pinnedFooter}
     </Frame>
   );
 }
@@ -116,13 +118,20 @@ type ListScreenProps<Item> = Omit<FrameProps, 'children'> &
 /** A `Screen` around a virtualised list, with its loading, error, offline and empty states. */
 export function ListScreen<Item>(props: ListScreenProps<Item>) {
   const { query, renderItem, keyExtractor, emptyState, listHeader, listFooter, ...screenProps } = props;
-  const { onRefresh = query.refetch, contentStyle, ...frameProps } = screenProps;
+  const { onRefresh = query.refetch, contentStyle, footer, ...frameProps } = screenProps;
   const colors = useColors();
-  const scrollProps = useScrollProps({ onRefresh, contentStyle }, Boolean(frameProps.footer));
+  const { scrollProps, hasFooter, pinnedFooter, scrollingFooter } = useScrollLayout({
+    onRefresh,
+    contentStyle,
+    footer,
+  });
   return (
     <Frame {...frameProps}>
       <FlatList
         {...scrollProps}
+        renderScrollComponent={(listProps) => <ContentScrollView {...listProps} hasFooter={hasFooter} />}
+        // On Android a field in `listHeader` would lose the focus when it is clipped.
+        removeClippedSubviews={false}
         data={query.data ?? []}
         renderItem={renderItem}
         keyExtractor={keyExtractor}
@@ -130,13 +139,17 @@ export function ListScreen<Item>(props: ListScreenProps<Item>) {
         ListHeaderComponent={listHeader}
         ListEmptyComponent={query.data ? emptyState : <QueryFallback query={query} />}
         ListFooterComponent={
-          query.isFetchingNextPage ? (
-            <ActivityIndicator color={colors.primary} style={styles.spinner} />
-          ) : (
-            listFooter
-          )
+          <>
+            {query.isFetchingNextPage ? (
+              <ActivityIndicator color={colors.primary} style={styles.spinner} />
+            ) : (
+              listFooter
+            )}
+            {scrollingFooter}
+          </>
         }
       />
+      {pinnedFooter}
     </Frame>
   );
 }
@@ -144,6 +157,5 @@ export function ListScreen<Item>(props: ListScreenProps<Item>) {
 const styles = StyleSheet.create({
   frame: { flex: 1 },
   content: { flexGrow: 1, paddingHorizontal: GUTTER, paddingTop: spacing.xs },
-  footer: { gap: spacing.xxs, paddingHorizontal: GUTTER, paddingTop: spacing.xs },
   spinner: { padding: spacing.md },
 });

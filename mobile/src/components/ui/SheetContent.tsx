@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { GUTTER, spacing } from '../../theme';
+import { ContentScrollView } from './ContentScrollView';
 import { SheetHeader, type SheetHeaderProps } from './SheetHeader';
+import { useFooter } from './useFooter';
 
 type SheetContentProps = SheetHeaderProps & {
   /** Buttons that stay visible while the rest scrolls. */
@@ -12,18 +14,20 @@ type SheetContentProps = SheetHeaderProps & {
 
 /** The layout inside a `Sheet`. */
 export function SheetContent({ footer, children, ...headerProps }: SheetContentProps) {
+  const { pinnedFooter, scrollingFooter } = useFooter(footer);
   return (
     <>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
+      <ContentScrollView
+        hasFooter={pinnedFooter !== undefined}
         alwaysBounceVertical={false}
         style={styles.scroll}
         contentContainerStyle={styles.content}
       >
         <SheetHeader {...headerProps} />
         {children}
-      </ScrollView>
-      {footer ? <View style={styles.footer}>{footer}</View> : null}
+        {scrollingFooter}
+      </ContentScrollView>
+      {pinnedFooter}
     </>
   );
 }
@@ -31,6 +35,4 @@ export function SheetContent({ footer, children, ...headerProps }: SheetContentP
 const styles = StyleSheet.create({
   scroll: { flexGrow: 0 },
   content: { paddingHorizontal: GUTTER, paddingBottom: spacing.xs },
-
-  footer: { gap: spacing.xxs, paddingHorizontal: GUTTER, paddingTop: spacing.xs },
 });

@@ -1,6 +1,7 @@
 import { FlatList, StyleSheet, type FlatListProps } from 'react-native';
 
 import { GUTTER, spacing } from '../../theme';
+import { ContentScrollView } from './ContentScrollView';
 import { SheetHeader } from './SheetHeader';
 
 type SheetListProps<Item> = Pick<FlatListProps<Item>, 'data' | 'renderItem' | 'keyExtractor'> & {
@@ -13,6 +14,7 @@ export function SheetList<Item>({ title, ...listProps }: SheetListProps<Item>) {
     <FlatList
       {...listProps}
       ListHeaderComponent={<SheetHeader title={title} />}
+      renderScrollComponent={(scrollProps) => <ContentScrollView {...scrollProps} />}
       alwaysBounceVertical={false}
       style={styles.list}
       contentContainerStyle={styles.content}

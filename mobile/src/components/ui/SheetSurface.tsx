@@ -24,7 +24,7 @@ const DISMISS_DISTANCE = 80;
 const DISMISS_VELOCITY = 800;
 
 /** A form sets this to a function that asks before `close` is called. */
-export type DismissGuard = RefObject<((close: () => void) => void) | null>;
+type DismissGuard = RefObject<((close: () => void) => void) | null>;
 
 export const DismissGuardContext = createContext<DismissGuard | null>(null);
 
@@ -49,7 +49,8 @@ export function SheetSurface({ visible, onClose, children }: SheetSurfaceProps) 
   }
 
   useEffect(() => {
-    if (!visible) Keyboard.dismiss();
+    // Also on opening: the keyboard would cover the sheet, which avoids only one that appears later.
+    Keyboard.dismiss();
     progress.set(withTiming(visible ? 1 : 0, TIMING));
   }, [visible, progress]);
 

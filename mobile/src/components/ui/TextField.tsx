@@ -1,9 +1,11 @@
-import { useState, type Ref } from 'react';
+import { use, useRef, useState, type ComponentRef, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { radii, sizes, spacing, textVariants, useAppTheme } from '../../theme';
 import { countCharacters } from '../../utils/format';
 import { AppText } from './AppText';
+import { FocusedFieldContext } from './ContentScrollView';
 
 /** The counter appears once this share of `characterLimit` is used. */
 const COUNTER_THRESHOLD = 0.8;
@@ -17,7 +19,7 @@ export type TextFieldProps = Omit<TextInputProps, 'value' | 'maxLength'> & {
   error?: string;
   /** Shows a counter near the limit. Longer text is kept, so that pasting loses nothing. */
   characterLimit?: number;
-  ref?: Ref<React.ComponentRef<typeof TextInput>>;
+  ref?: Ref<ComponentRef<typeof TextInput>>;
 };
 
 export function TextField({
@@ -35,9 +37,16 @@ export function TextField({
   const hasCounter = characterLimit !== undefined && characterCount >= characterLimit * COUNTER_THRESHOLD;
   const restingBorderColor = isFocused ? colors.primary : colors.surfaceVariant;
   const message = error ?? hint;
+  const container = useRef<ComponentRef<typeof View>>(null);
+  const setFocusedField = use(FocusedFieldContext);
+  useAnnouncement(error);
 
   return (
-    <View style={styles.container}>
+    <View
+      ref={container}
+      onLayout={() => isFocused && setFocusedField(container.current)}
+      style={styles.container}
+    >
       {!isLabelHidden && (
         <AppText variant="secondaryStrong" color="onSurfaceVariant" aria-hidden>
           {label}
@@ -45,6 +54,7 @@ export function TextField({
       )}
       <TextInput
         aria-label={label}
+        accessibilityHint={message}
         placeholderTextColor={colors.onSurfaceVariant}
         cursorColor={colors.primary}
         selectionColor={colors.dialFill}
@@ -52,10 +62,12 @@ export function TextField({
         {...inputProps}
         onFocus={(event) => {
           setFocused(true);
+          setFocusedField(container.current);
           inputProps.onFocus?.(event);
         }}
         onBlur={(event) => {
           setFocused(false);
+          setFocusedField(null);
           inputProps.onBlur?.(event);
         }}
         style={[
@@ -75,7 +87,6 @@ export function TextField({
             variant="secondary"
             color={error ? 'error' : 'onSurfaceVariant'}
             role={error ? 'alert' : undefined}
-            aria-live="polite"
             style={styles.message}
           >
             {message}
@@ -104,7 +115,8 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
     fontSize: textVariants.body.fontSize,
   },
-  multiline: { minHeight: 96, textAlignVertical: 'top' },
+  // Longer text scrolls inside the field, which keeps the caret above the keyboard.
+  multiline: { minHeight: 96, maxHeight: 160, textAlignVertical: 'top' },
   footer: { flexDirection: 'row', gap: spacing.sm },
   message: { flex: 1 },
 });

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { create } from 'zustand';
 
@@ -13,6 +13,8 @@ const useToastStore = create(() => ({ message: '', isVisible: false, toastCount:
 /** Confirms a finished action whose result is not otherwise in view. */
 export function showToast(message: string): void {
   useToastStore.setState(({ toastCount }) => ({ message, isVisible: true, toastCount: toastCount + 1 }));
+  // The snackbar is a live region, which only Android announces.
+  if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);
 }
 
 export function hideToast(): void {
