@@ -1,4 +1,4 @@
-import { QueryClient, type DehydratedState } from '@tanstack/react-query';
+import { QueryClient, type DehydratedState, type QueryKey } from '@tanstack/react-query';
 import type { PersistedClient, PersistQueryClientProviderProps } from '@tanstack/react-query-persist-client';
 
 import { addLocalDays, getIsoWeek, getLocalDate } from '../utils/calendar';
@@ -45,6 +45,10 @@ export function createQueryClient(): QueryClient {
       mutations: { networkMode: 'always', gcTime: 0 },
     },
   });
+}
+
+export function convertToKeys(scopes: readonly QueryScope[]): QueryKey[] {
+  return scopes.map((scope) => [scope]);
 }
 
 export async function invalidateScopes(

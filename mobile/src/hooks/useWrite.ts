@@ -1,7 +1,8 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useRef } from 'react';
 
-import { invalidateScopes, type QueryScope } from '../context/queryCache';
+import { scheduleInvalidation } from '../context/invalidationBatch';
+import { convertToKeys, type QueryScope } from '../context/queryCache';
 
 export type WriteOptions<Result, Input> = {
   write: (input: Input) => Promise<Result>;
@@ -29,7 +30,7 @@ export function useWrite<Result, Input = void>(options: WriteOptions<Result, Inp
     onError: (failure, input) => options.onError?.(failure, input),
     onSettled: () => {
       isSubmitting.current = false;
-      void invalidateScopes(queryClient, options.invalidates ?? []);
+      scheduleInvalidation(queryClient, convertToKeys(options.invalidates ?? []));
     },
   });
 

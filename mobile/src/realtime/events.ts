@@ -1,7 +1,8 @@
 import type { QueryClient, QueryKey } from '@tanstack/react-query';
 
 import type { Schema } from '../api/types';
-import type { QueryScope } from '../context/queryCache';
+import { scheduleInvalidation } from '../context/invalidationBatch';
+import { convertToKeys, type QueryScope } from '../context/queryCache';
 import type { NotificationTarget } from '../device/notificationAdapter';
 import { upcomingBookingsQuery } from '../hooks/useBookings';
 import { waitAlertsQuery } from '../hooks/useWaitAlerts';
@@ -33,10 +34,6 @@ const NOTIFICATION_SCOPES: Record<Schema['NotificationType'], QueryScope[]> = {
   fault_reported: ['manage'],
   fault_resolved: ['faults'],
 };
-
-function convertToKeys(scopes: QueryScope[]): QueryKey[] {
-  return scopes.map((scope) => [scope]);
-}
 
 /** A neighbour's booking reaches the user's own lists only through an alert or a reclaimable no-show. */
 function listSlotEventKeys(queryClient: QueryClient, { roomId, week }: RealtimeEvent): QueryKey[] {
@@ -72,7 +69,7 @@ function listStaleKeys(queryClient: QueryClient, event: RealtimeEvent): QueryKey
 
 /** Refetches what `event` concerns. Data that no screen shows is only marked as stale. */
 export function refreshAfterEvent(queryClient: QueryClient, event: RealtimeEvent): void {
-  for (const queryKey of listStaleKeys(queryClient, event)) void queryClient.invalidateQueries({ queryKey });
+  scheduleInvalidation(queryClient, listStaleKeys(queryClient, event));
 }
 
 /** Returns the screen that a tap on a server notification opens. */
