@@ -27,14 +27,14 @@ function DiscardSheet({ pendingExit, onClose }: { pendingExit: PendingExit; onCl
   );
 }
 
-/** Asks before the user goes back from a screen with typed input. `replace` and `popTo` pass, as after a save. */
+/** Asks before the user leaves a screen with typed input. `replace` and `popTo` pass, as after a save. */
 export function ScreenDiscardGuard({ hasUnsavedInput }: DiscardGuardProps) {
   const navigation = useNavigation();
   const [pendingExit, setPendingExit] = useState<PendingExit>(null);
   usePreventRemove(hasUnsavedInput, ({ data: { action } }) => {
     const leave = () => navigation.dispatch(action);
-    if (action.type === 'GO_BACK' || action.type === 'POP') setPendingExit({ leave });
-    else leave();
+    if (action.type === 'REPLACE' || action.type === 'POP_TO') leave();
+    else setPendingExit({ leave });
   });
   return <DiscardSheet pendingExit={pendingExit} onClose={() => setPendingExit(null)} />;
 }
