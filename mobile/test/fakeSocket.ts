@@ -1,6 +1,6 @@
 import type { Schema } from '../src/api/types';
 
-/** Takes the place of React Native's global `WebSocket`. A test plays the server's side. */
+/** Replaces React Native's global `WebSocket`. A test calls the server's side. */
 export class FakeSocket {
   static instances: FakeSocket[] = [];
 

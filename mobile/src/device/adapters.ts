@@ -24,12 +24,12 @@ export type PhotoAdapter = {
   pick: () => Promise<PickedPhoto | null>;
 };
 
-export type ScreenReaderAdapter = {
+type ScreenReaderAdapter = {
   /** Moves the focus of VoiceOver or TalkBack to `view`. */
   focusView: (view: HostInstance) => void;
 };
 
-export type SharingAdapter = {
+type SharingAdapter = {
   copyText: (text: string) => Promise<void>;
   shareText: (text: string) => Promise<void>;
 };

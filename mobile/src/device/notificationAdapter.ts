@@ -43,12 +43,12 @@ export interface NotificationPermission {
 }
 
 /** Translated text that the operating system stores and shows outside the app. */
-export interface NotificationLabels {
+interface NotificationLabels {
   channels: Record<NotificationChannel, string>;
   snoozeAction: string;
 }
 
-export interface DevicePushToken {
+interface DevicePushToken {
   token: string;
   platform: 'ios' | 'android';
 }

@@ -32,7 +32,7 @@ export function useBooking(bookingId: string) {
 }
 
 /** Puts a booking into the cache, so that every screen shows it before any refetch ends. */
-export function cacheBooking(queryClient: QueryClient, booking: Booking): void {
+function cacheBooking(queryClient: QueryClient, booking: Booking): void {
   const isUpcoming = booking.status === 'booked' || booking.status === 'checked_in';
   queryClient.setQueryData(upcomingBookingsQuery.queryKey, (bookings) =>
     bookings

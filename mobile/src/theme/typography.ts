@@ -1,6 +1,6 @@
 import type { TextStyle } from 'react-native';
 
-export const DISPLAY_FONT = 'BricolageGrotesque-Bold';
+const DISPLAY_FONT = 'BricolageGrotesque-Bold';
 
 export const fontAssets = {
   [DISPLAY_FONT]: require('../../assets/fonts/BricolageGrotesque-Bold.ttf') as number,

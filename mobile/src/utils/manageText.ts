@@ -25,7 +25,7 @@ export function formatShortInterval(interval: Schema['LocalInterval']): string {
 }
 
 /** Returns 'Mon–Sat' for three or more consecutive days, and otherwise 'Mon, Wed'. */
-export function formatWeekdays(weekdays: number[]): string {
+function formatWeekdays(weekdays: number[]): string {
   const names = [...weekdays].sort().map((weekday) => formatWeekday(weekday, 'weekdayShort'));
   const isConsecutive = Math.max(...weekdays) - Math.min(...weekdays) + 1 === weekdays.length;
   return capitalize(isConsecutive && names.length > 2 ? `${names[0]}–${names.at(-1)}` : names.join(', '));
