@@ -12,25 +12,25 @@ import (
 	"oblo/internal/testkit"
 )
 
-// newFixtureWithHistory returns a fixture whose tenant has used every feature that stores something.
-func newFixtureWithHistory(t *testing.T) *laundryFixture {
+// newLaundryWithHistory returns a laundry in which Anna has used every feature that stores something.
+func newLaundryWithHistory(t *testing.T) *testkit.Laundry {
 	t.Helper()
-	f := newLaundryFixture(t)
-	f.tenant = f.SignIn(annaEmail)
-	f.tenant.Patch("/me", api.UserPatch{DisplayName: new("Anna Keller")}).RequireStatus(http.StatusOK)
-	redeemCode(f.tenant, unknownInvitationCode, "Attic").RequireStatus(http.StatusNotFound)
-	f.tenant.MembershipID = joinBuilding(f.tenant, f.createInvitation(api.RoleTenant, 1).Code, "Attic").ID
-	f.tenant.Put("/me/push-token", api.PushTokenInput{Token: "device", Platform: api.PushPlatformIos}).RequireStatus(http.StatusNoContent)
+	laundry := testkit.NewServer(t).CreateLaundry()
+	laundry.Anna = laundry.SignIn(annaEmail)
+	laundry.Anna.Patch("/me", api.UserPatch{DisplayName: new("Anna Keller")}).RequireStatus(http.StatusOK)
+	redeemCode(laundry.Anna, unknownInvitationCode, "Attic").RequireStatus(http.StatusNotFound)
+	laundry.Anna.MembershipID = joinBuilding(laundry.Anna, laundry.CreateInvitation(api.RoleTenant, 1).Code, "Attic").ID
+	laundry.Anna.Put("/me/push-token", api.PushTokenInput{Token: "device", Platform: api.PushPlatformIos}).RequireStatus(http.StatusNoContent)
 
-	f.Clock.Set(testkit.ParseZurichTime("2027-02-01 08:10"))
+	laundry.SetTime("2027-02-01 08:10")
 	checkOut := api.CheckOutInput{Rating: 4, RoomClean: true, MachinesEmptied: true, Comment: new("Lint filter was full")}
-	f.tenant.Post("/bookings/"+f.createBooking(f.tenant, mondayMorning).ID.String()+"/checkout", checkOut).RequireStatus(http.StatusOK)
-	f.createFixedTime(f.tenant)
-	f.createBooking(f.neighbour, tuesdayMorning)
-	f.createTuesdayWaitAlert(f.tenant)
-	f.reportWasher(f.tenant, newSmallJPEG(t))
-	f.tenant.Post("/support", api.SupportMessageInput{Text: "Where is the key?"}).RequireStatus(http.StatusCreated)
-	return f
+	laundry.Anna.Post("/bookings/"+laundry.Book(laundry.Anna, mondayMorning).ID.String()+"/checkout", checkOut).RequireStatus(http.StatusOK)
+	laundry.CreateFixedTime(laundry.Anna, 5, "08:00", 120)
+	laundry.Book(laundry.Ben, tuesdayMorning)
+	laundry.CreateWaitAlert(laundry.Anna, tuesdayMorning)
+	laundry.ReportWasher(laundry.Anna, newSmallJPEG())
+	laundry.Anna.Post("/support", api.SupportMessageInput{Text: "Where is the key?"}).RequireStatus(http.StatusCreated)
+	return laundry
 }
 
 func TestUpdatingSettingsChangesOnlyTheGivenFields(t *testing.T) {
@@ -47,67 +47,67 @@ func TestUpdatingSettingsChangesOnlyTheGivenFields(t *testing.T) {
 
 func TestLongerReminderLeadTimeAppliesToExistingBookings(t *testing.T) {
 	t.Parallel()
-	f := newLaundryFixture(t)
-	f.createBooking(f.tenant, tuesdayNoon)
+	laundry := testkit.NewServer(t).CreateLaundry()
+	laundry.Book(laundry.Anna, tuesdayNoon)
 
-	f.tenant.Patch("/me", api.UserPatch{ReminderLeadMin: new(180)}).RequireStatus(http.StatusOK)
+	laundry.Anna.Patch("/me", api.UserPatch{ReminderLeadMin: new(180)}).RequireStatus(http.StatusOK)
 
-	f.Clock.Set(testkit.ParseZurichTime("2027-02-02 09:00"))
-	require.NoError(t, f.App.Jobs.RunOnce(t.Context()))
-	assert.Len(t, f.Push.ListPushes(f.tenant.ID), 1)
+	laundry.SetTime("2027-02-02 09:00")
+	require.NoError(t, laundry.App.Jobs.RunOnce(t.Context()))
+	assert.Len(t, laundry.Push.ListPushes(laundry.Anna.ID), 1)
 }
 
 func TestNobodyElseSeesAUsersEmailAndTenantsSeeNoName(t *testing.T) {
 	t.Parallel()
-	f := newFixtureWithHistory(t)
+	laundry := newLaundryWithHistory(t)
 
 	for _, suffix := range []string{"/members", "/bookings", "/feedback", "/faults?resolved=false", "/fixed-requests?status=approved"} {
-		response := f.manager.Get(f.getBuildingPath(suffix))
+		response := laundry.Manager.Get(laundry.GetBuildingPath(suffix))
 		assert.Contains(t, string(response.Body), "Attic", suffix)
 		assert.NotContains(t, string(response.Body), annaEmail, suffix)
 	}
-	schedule := string(f.neighbour.Get(f.getRoomPath("/schedule")).Body)
+	schedule := string(laundry.Ben.Get(laundry.GetRoomPath("/schedule")).Body)
 	assert.Contains(t, schedule, "Attic")
 	assert.NotContains(t, schedule, "Anna")
 }
 
 func TestAccountDeletionLeavesNoTraceOfTheUserInAnyTable(t *testing.T) {
 	t.Parallel()
-	f := newFixtureWithHistory(t)
-	traces := []string{annaEmail, "Anna Keller", "Attic", f.tenant.ID.String(), f.tenant.MembershipID.String(), "Where is the key?"}
+	laundry := newLaundryWithHistory(t)
+	traces := []string{annaEmail, "Anna Keller", "Attic", laundry.Anna.ID.String(), laundry.Anna.MembershipID.String(), "Where is the key?"}
 	for _, trace := range traces {
-		require.NotEmpty(t, f.ListTablesContaining(trace), trace)
+		require.NotEmpty(t, laundry.ListTablesContaining(trace), trace)
 	}
 
-	f.tenant.Delete("/me").RequireStatus(http.StatusNoContent)
+	laundry.Anna.Delete("/me").RequireStatus(http.StatusNoContent)
 
 	for _, trace := range traces {
-		assert.Empty(t, f.ListTablesContaining(trace), trace)
+		assert.Empty(t, laundry.ListTablesContaining(trace), trace)
 	}
 }
 
 func TestAccountDeletionDeletesTheUsersPhotosOnly(t *testing.T) {
 	t.Parallel()
-	f := newFixtureWithHistory(t)
-	neighbourReport := f.reportWasher(f.neighbour, newSmallJPEG(t))
+	laundry := newLaundryWithHistory(t)
+	neighbourReport := laundry.ReportWasher(laundry.Ben, newSmallJPEG())
 
-	f.tenant.Delete("/me").RequireStatus(http.StatusNoContent)
+	laundry.Anna.Delete("/me").RequireStatus(http.StatusNoContent)
 
-	assert.Equal(t, 1, f.countPhotoFiles())
-	f.manager.Get(*neighbourReport.PhotoURL).RequireStatus(http.StatusOK)
+	assert.Equal(t, 1, laundry.CountPhotoFiles())
+	laundry.Manager.Get(*neighbourReport.PhotoURL).RequireStatus(http.StatusOK)
 }
 
 func TestAccountDeletionKeepsFeedbackAndReportsAnonymously(t *testing.T) {
 	t.Parallel()
-	f := newFixtureWithHistory(t)
+	laundry := newLaundryWithHistory(t)
 
-	f.tenant.Delete("/me").RequireStatus(http.StatusNoContent)
+	laundry.Anna.Delete("/me").RequireStatus(http.StatusNoContent)
 
-	feedback := testkit.Decode[api.FeedbackList](f.manager.Get(f.getBuildingPath("/feedback")), http.StatusOK).Items
+	feedback := testkit.Decode[api.FeedbackList](laundry.Manager.Get(laundry.GetBuildingPath("/feedback")), http.StatusOK).Items
 	require.Len(t, feedback, 1)
 	assert.Equal(t, "Lint filter was full", feedback[0].Comment)
 	assert.Nil(t, feedback[0].ApartmentLabel)
-	reports := testkit.Decode[api.FaultReportList](f.manager.Get(f.getBuildingPath("/faults?resolved=false")), http.StatusOK).Items
+	reports := testkit.Decode[api.FaultReportList](laundry.Manager.Get(laundry.GetBuildingPath("/faults?resolved=false")), http.StatusOK).Items
 	require.Len(t, reports, 1)
 	assert.Nil(t, reports[0].ApartmentLabel)
 	assert.Nil(t, reports[0].PhotoURL)
@@ -126,43 +126,43 @@ func TestAccountDeletionRevokesEveryToken(t *testing.T) {
 
 func TestSigningInAfterAccountDeletionStartsANewAccount(t *testing.T) {
 	t.Parallel()
-	f := newFixtureWithHistory(t)
-	f.tenant.Delete("/me").RequireStatus(http.StatusNoContent)
+	laundry := newLaundryWithHistory(t)
+	laundry.Anna.Delete("/me").RequireStatus(http.StatusNoContent)
 
-	user := getMe(f.SignIn(annaEmail))
+	user := getMe(laundry.SignIn(annaEmail))
 
-	assert.NotEqual(t, f.tenant.ID, user.ID)
+	assert.NotEqual(t, laundry.Anna.ID, user.ID)
 	assert.Empty(t, user.Memberships)
 }
 
 func TestDeletingTheOnlyManagerTellsSupport(t *testing.T) {
 	t.Parallel()
-	f := newLaundryFixture(t)
+	laundry := testkit.NewServer(t).CreateLaundry()
 
-	f.manager.Delete("/me").RequireStatus(http.StatusNoContent)
+	laundry.Manager.Delete("/me").RequireStatus(http.StatusNoContent)
 
-	messages := f.dispatchSupportMail()
+	messages := laundry.DispatchSupportMail()
 	require.Len(t, messages, 1)
-	assert.Contains(t, messages[0].Text, f.building.ID.String())
+	assert.Contains(t, messages[0].Text, laundry.Building.ID.String())
 }
 
 func TestDeletingOneOfTwoManagersTellsNobody(t *testing.T) {
 	t.Parallel()
-	f := newLaundryFixture(t)
+	laundry := testkit.NewServer(t).CreateLaundry()
 
-	f.building.AddManager("").Delete("/me").RequireStatus(http.StatusNoContent)
+	laundry.Building.AddManager("").Delete("/me").RequireStatus(http.StatusNoContent)
 
-	assert.Empty(t, f.dispatchSupportMail())
+	assert.Empty(t, laundry.DispatchSupportMail())
 }
 
 func TestOperatorRestoresAccessToABuildingWithoutManager(t *testing.T) {
 	t.Parallel()
-	f := newLaundryFixture(t)
-	f.manager.Delete("/me").RequireStatus(http.StatusNoContent)
+	laundry := testkit.NewServer(t).CreateLaundry()
+	laundry.Manager.Delete("/me").RequireStatus(http.StatusNoContent)
 
-	input := api.InvitationInput{Role: api.RoleManager, MaxUses: 1, ExpiresAt: f.Clock.Now().AddDate(0, 0, 7)}
-	invitation, err := building.NewOperator(f.Pool, f.Clock).CreateInvitation(t.Context(), f.building.ID, input)
+	input := api.InvitationInput{Role: api.RoleManager, MaxUses: 1, ExpiresAt: laundry.Clock.Now().AddDate(0, 0, 7)}
+	invitation, err := building.NewOperator(laundry.Pool, laundry.Clock).CreateInvitation(t.Context(), laundry.Building.ID, input)
 
 	require.NoError(t, err)
-	assert.True(t, joinBuilding(f.CreateUser(), invitation.Code, "").OnlyManager)
+	assert.True(t, joinBuilding(laundry.CreateUser(), invitation.Code, "").OnlyManager)
 }

@@ -18,34 +18,36 @@ const allowed = http.StatusOK
 // callerCase is a kind of caller with the status that they get from each audience's operations.
 type callerCase struct {
 	name      string
-	getClient func(f *laundryFixture) *testkit.Client
+	getClient func(laundry *testkit.Laundry) *testkit.Client
 	// isOutsider marks callers who must learn nothing about the building.
 	isOutsider bool
 	// statuses is indexed by audience: anyone, anyUser, anyManager, members, managers, owner, ownerAndManagers.
 	statuses [ownerAndManagers + 1]int
 }
 
-func leaveBuilding(f *laundryFixture, user *testkit.User) *testkit.Client {
-	user.Post(f.getBuildingPath("/leave"), nil).RequireStatus(http.StatusNoContent)
+func leaveBuilding(laundry *testkit.Laundry, user *testkit.User) *testkit.Client {
+	user.Post(laundry.GetBuildingPath("/leave"), nil).RequireStatus(http.StatusNoContent)
 	return user.Client
 }
 
 var callerCases = []callerCase{
-	{"anonymous", func(f *laundryFixture) *testkit.Client { return f.Anonymous }, true,
+	{"anonymous", func(laundry *testkit.Laundry) *testkit.Client { return laundry.Anonymous }, true,
 		[...]int{allowed, 401, 401, 401, 401, 401, 401}},
-	{"non-member", func(f *laundryFixture) *testkit.Client { return f.CreateUser().Client }, true,
+	{"non-member", func(laundry *testkit.Laundry) *testkit.Client { return laundry.CreateUser().Client }, true,
 		[...]int{allowed, allowed, 403, 404, 404, 404, 404}},
-	{"another building's manager", func(f *laundryFixture) *testkit.Client { return f.CreateBuilding().Manager.Client }, true,
+	{"another building's manager", func(laundry *testkit.Laundry) *testkit.Client { return laundry.CreateBuilding().Manager.Client }, true,
 		[...]int{allowed, allowed, allowed, 404, 404, 404, 404}},
-	{"former manager", func(f *laundryFixture) *testkit.Client { return leaveBuilding(f, f.building.AddManager("7A")) }, true,
+	{"former manager", func(laundry *testkit.Laundry) *testkit.Client {
+		return leaveBuilding(laundry, laundry.Building.AddManager("7A"))
+	}, true,
 		[...]int{allowed, allowed, 403, 404, 404, 404, 404}},
-	{"another tenant", func(f *laundryFixture) *testkit.Client { return f.building.AddTenant("7B").Client }, false,
+	{"another tenant", func(laundry *testkit.Laundry) *testkit.Client { return laundry.Building.AddTenant("7B").Client }, false,
 		[...]int{allowed, allowed, 403, allowed, 403, 404, 404}},
-	{"manager", func(f *laundryFixture) *testkit.Client { return f.building.AddManager("7C").Client }, false,
+	{"manager", func(laundry *testkit.Laundry) *testkit.Client { return laundry.Building.AddManager("7C").Client }, false,
 		[...]int{allowed, allowed, allowed, allowed, allowed, 404, allowed}},
-	{"tenant who owns the record", func(f *laundryFixture) *testkit.Client { return f.tenant.Client }, false,
+	{"tenant who owns the record", func(laundry *testkit.Laundry) *testkit.Client { return laundry.Anna.Client }, false,
 		[...]int{allowed, allowed, 403, allowed, 403, allowed, allowed}},
-	{"former member who owns the record", func(f *laundryFixture) *testkit.Client { return leaveBuilding(f, f.tenant) }, true,
+	{"former member who owns the record", func(laundry *testkit.Laundry) *testkit.Client { return leaveBuilding(laundry, laundry.Anna) }, true,
 		[...]int{allowed, allowed, 403, 404, 404, 404, 404}},
 }
 
@@ -65,18 +67,18 @@ func TestEveryOperationAdmitsOnlyItsAudience(t *testing.T) {
 		t.Run(operation.OperationID, func(t *testing.T) {
 			t.Parallel()
 			server := testkit.NewServer(t)
-			f, request := operation.prepare(t, server)
+			laundry, request := operation.prepare(server)
 			for _, caller := range callerCases {
-				response := operation.send(caller.getClient(f), request)
+				response := operation.send(caller.getClient(laundry), request)
 
 				status := getAuthorizationStatus(operation, response)
 				assert.Equal(t, caller.statuses[operationCases[operation.OperationID].audience], status, "%s got %s", caller.name, response.Body)
 				if caller.isOutsider && operation.OperationID != "verifySignInCode" {
-					assert.NotContains(t, string(response.Body), f.building.ID.String(), caller.name)
+					assert.NotContains(t, string(response.Body), laundry.Building.ID.String(), caller.name)
 				}
 				// A write that succeeded may have used up the records.
 				if status == allowed && operation.method != http.MethodGet {
-					f, request = operation.prepare(t, server)
+					laundry, request = operation.prepare(server)
 				}
 			}
 		})
@@ -94,7 +96,9 @@ func getAuthorizationStatus(operation contractOperation, response testkit.Respon
 
 func TestTenantCannotChangeTheirOwnApartmentLabel(t *testing.T) {
 	t.Parallel()
-	f := newLaundryFixture(t)
+	laundry := testkit.NewServer(t).CreateLaundry()
 
-	f.tenant.Patch(getMembershipPath(f.tenant.MembershipID), api.MemberPatch{ApartmentLabel: "9Z"}).RequireError(http.StatusForbidden, api.ErrorCodeForbidden)
+	response := laundry.Anna.Patch(getMembershipPath(laundry.Anna.MembershipID), api.MemberPatch{ApartmentLabel: "9Z"})
+
+	response.RequireError(http.StatusForbidden, api.ErrorCodeForbidden)
 }

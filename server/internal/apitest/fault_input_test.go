@@ -15,7 +15,7 @@ import (
 
 func TestFaultFormRefusesAnInvalidField(t *testing.T) {
 	t.Parallel()
-	f := newLaundryFixture(t)
+	laundry := testkit.NewServer(t).CreateLaundry()
 
 	for _, testCase := range []struct{ field, value string }{
 		{"id", "1"},
@@ -29,89 +29,89 @@ func TestFaultFormRefusesAnInvalidField(t *testing.T) {
 		{"description", "a\x00b"},
 		{"description", "\xff"},
 	} {
-		f.tenant.PostFaultForm(f.newFaultFields(map[string]string{testCase.field: testCase.value}), nil).RequireInvalidField(testCase.field)
+		laundry.SendFault(laundry.Anna, map[string]string{testCase.field: testCase.value}, nil).RequireInvalidField(testCase.field)
 	}
 
-	require.Zero(t, f.CountRows("fault_reports"))
+	require.Zero(t, laundry.CountRows("fault_reports"))
 }
 
 func TestFaultDescriptionMayHave1000CodePointsCountingALineBreakAsOne(t *testing.T) {
 	t.Parallel()
-	f := newLaundryFixture(t)
+	laundry := testkit.NewServer(t).CreateLaundry()
 	line := strings.Repeat("🧺", 998)
 
-	response := f.tenant.PostFaultForm(f.newFaultFields(map[string]string{"description": line + "\r\n!"}), nil)
+	response := laundry.SendFault(laundry.Anna, map[string]string{"description": line + "\r\n!"}, nil)
 
 	require.Equal(t, line+"\n!", testkit.Decode[api.FaultReport](response, http.StatusCreated).Description)
 }
 
 func TestFaultDescriptionIsRequiredOnlyForCategoryOther(t *testing.T) {
 	t.Parallel()
-	f := newLaundryFixture(t)
+	laundry := testkit.NewServer(t).CreateLaundry()
 
-	f.tenant.PostFaultForm(f.newFaultFields(map[string]string{"category": "leak", "description": ""}), nil).RequireStatus(http.StatusCreated)
-	f.tenant.PostFaultForm(f.newFaultFields(map[string]string{"category": "other", "description": " "}), nil).RequireInvalidField("description")
+	laundry.SendFault(laundry.Anna, map[string]string{"category": "leak", "description": ""}, nil).RequireStatus(http.StatusCreated)
+	laundry.SendFault(laundry.Anna, map[string]string{"category": "other", "description": " "}, nil).RequireInvalidField("description")
 }
 
 func TestFaultCannotNameAnApplianceOfAnotherRoom(t *testing.T) {
 	t.Parallel()
-	f := newLaundryFixture(t)
+	laundry := testkit.NewServer(t).CreateLaundry()
 
-	response := f.tenant.PostFaultForm(f.newFaultFields(map[string]string{"roomId": f.building.AddRoom().ID.String()}), nil)
+	response := laundry.SendFault(laundry.Anna, map[string]string{"roomId": laundry.Building.AddRoom().ID.String()}, nil)
 
 	response.RequireError(http.StatusNotFound, api.ErrorCodeNotFound)
 }
 
 func TestTruncatedFaultFormStoresNothing(t *testing.T) {
 	t.Parallel()
-	f := newLaundryFixture(t)
-	body, contentType := testkit.EncodeFaultForm(t, f.newFaultFields(nil), newSmallJPEG(t))
+	laundry := testkit.NewServer(t).CreateLaundry()
+	body, contentType := testkit.EncodeFaultForm(t, laundry.NewFaultFields(nil), newSmallJPEG())
 
 	for _, byteCount := range []int{0, 70, len(body) / 2, len(body) - 20} {
-		request := f.tenant.NewRequest(http.MethodPost, "/faults", body[:byteCount])
+		request := laundry.Anna.NewRequest(http.MethodPost, "/faults", body[:byteCount])
 		request.Header.Set("Content-Type", contentType)
-		f.tenant.Do(request).RequireError(http.StatusBadRequest, api.ErrorCodeInvalidRequest)
+		laundry.Anna.Do(request).RequireError(http.StatusBadRequest, api.ErrorCodeInvalidRequest)
 	}
 
-	require.Zero(t, f.CountRows("fault_reports"))
+	require.Zero(t, laundry.CountRows("fault_reports"))
 }
 
 func TestFaultSentAsJSONIsRefused(t *testing.T) {
 	t.Parallel()
-	f := newLaundryFixture(t)
+	laundry := testkit.NewServer(t).CreateLaundry()
 
-	f.tenant.Post("/faults", f.newFaultFields(nil)).RequireError(http.StatusBadRequest, api.ErrorCodeInvalidRequest)
+	laundry.Anna.Post("/faults", laundry.NewFaultFields(nil)).RequireError(http.StatusBadRequest, api.ErrorCodeInvalidRequest)
 }
 
 func TestConcurrentRetriesOfAFaultStoreAndNotifyOnce(t *testing.T) {
 	t.Parallel()
-	f := newLaundryFixture(t)
-	fields, file := f.newFaultFields(map[string]string{"id": uuid.NewString()}), newSmallJPEG(t)
+	laundry := testkit.NewServer(t).CreateLaundry()
+	fields, file := laundry.NewFaultFields(map[string]string{"id": uuid.NewString()}), newSmallJPEG()
 
-	responses := testkit.SendConcurrently(5, func(int) testkit.Response { return f.tenant.PostFaultForm(fields, file) })
+	responses := testkit.SendConcurrently(5, func(int) testkit.Response { return laundry.Anna.PostFaultForm(fields, file) })
 
 	require.Equal(t, map[int]int{http.StatusCreated: 5}, testkit.CountStatuses(responses))
-	require.Len(t, f.listBuildingFaults(false), 1)
-	require.Equal(t, 1, f.countPhotoFiles())
-	require.Len(t, f.dispatchPushes(f.manager.ID), 1)
+	require.Len(t, laundry.ListBuildingFaults(false), 1)
+	require.Equal(t, 1, laundry.CountPhotoFiles())
+	require.Len(t, laundry.DispatchPushes(laundry.Manager), 1)
 }
 
 func TestReusingAnotherTenantsFaultIDRevealsNothing(t *testing.T) {
 	t.Parallel()
-	f := newLaundryFixture(t)
-	report := f.reportWasher(f.tenant, nil)
+	laundry := testkit.NewServer(t).CreateLaundry()
+	report := laundry.ReportWasher(laundry.Anna, nil)
 
-	f.neighbour.PostFaultForm(f.newFaultFields(map[string]string{"id": report.ID.String()}), nil).RequireInvalidField("id")
+	laundry.SendFault(laundry.Ben, map[string]string{"id": report.ID.String()}, nil).RequireInvalidField("id")
 }
 
 func TestFaultReportsAreLimitedTo20ADay(t *testing.T) {
 	t.Parallel()
-	f := newLaundryFixture(t)
-	fields := f.newFaultFields(nil)
+	laundry := testkit.NewServer(t).CreateLaundry()
+	fields := laundry.NewFaultFields(nil)
 
-	responses := testkit.SendConcurrently(22, func(int) testkit.Response { return f.tenant.PostFaultForm(fields, nil) })
+	responses := testkit.SendConcurrently(22, func(int) testkit.Response { return laundry.Anna.PostFaultForm(fields, nil) })
 	require.Equal(t, map[int]int{http.StatusCreated: 20, http.StatusTooManyRequests: 2}, testkit.CountStatuses(responses))
 
-	f.Clock.Advance(24 * time.Hour)
-	f.tenant.PostFaultForm(fields, nil).RequireStatus(http.StatusCreated)
+	laundry.Clock.Advance(24 * time.Hour)
+	laundry.Anna.PostFaultForm(fields, nil).RequireStatus(http.StatusCreated)
 }

@@ -5,7 +5,6 @@ import (
 	"image"
 	"image/jpeg"
 	"net/http"
-	"os"
 	"testing"
 	"time"
 
@@ -13,12 +12,12 @@ import (
 
 	"oblo/api"
 	"oblo/internal/httpapi"
+	"oblo/internal/testkit"
 	"oblo/internal/testkit/phototest"
 )
 
-func newSmallJPEG(t *testing.T) []byte {
-	t.Helper()
-	return phototest.EncodeJPEG(t, phototest.NewImage(64, 32))
+func newSmallJPEG() []byte {
+	return phototest.NewJPEG(64, 32)
 }
 
 // padFile appends zeros, which JPEG decoders ignore.
@@ -26,19 +25,12 @@ func padFile(file []byte, byteCount int) []byte {
 	return append(file, make([]byte, byteCount-len(file))...)
 }
 
-func (f *laundryFixture) countPhotoFiles() int {
-	f.t.Helper()
-	entries, err := os.ReadDir(f.Settings.UploadDirectory)
-	require.NoError(f.t, err)
-	return len(entries)
-}
-
 func TestFaultPhotoIsServedUprightAndWithoutMetadata(t *testing.T) {
 	t.Parallel()
-	f := newLaundryFixture(t)
-	report := f.reportWasher(f.tenant, phototest.WithJPEGOrientation(newSmallJPEG(t), 6))
+	laundry := testkit.NewServer(t).CreateLaundry()
+	report := laundry.ReportWasher(laundry.Anna, phototest.WithJPEGOrientation(newSmallJPEG(), 6))
 
-	response := f.tenant.Get(*report.PhotoURL)
+	response := laundry.Anna.Get(*report.PhotoURL)
 
 	require.Equal(t, "image/jpeg", response.Header.Get("Content-Type"))
 	served, err := jpeg.Decode(bytes.NewReader(response.Body))
@@ -49,26 +41,26 @@ func TestFaultPhotoIsServedUprightAndWithoutMetadata(t *testing.T) {
 
 func TestFaultPhotoIsVisibleToManagersButNotToNeighbours(t *testing.T) {
 	t.Parallel()
-	f := newLaundryFixture(t)
+	laundry := testkit.NewServer(t).CreateLaundry()
 
-	report := f.reportWasher(f.tenant, newSmallJPEG(t))
+	report := laundry.ReportWasher(laundry.Anna, newSmallJPEG())
 
-	f.manager.Get(*report.PhotoURL).RequireStatus(http.StatusOK)
-	f.neighbour.Get(*report.PhotoURL).RequireError(http.StatusNotFound, api.ErrorCodeNotFound)
+	laundry.Manager.Get(*report.PhotoURL).RequireStatus(http.StatusOK)
+	laundry.Ben.Get(*report.PhotoURL).RequireError(http.StatusNotFound, api.ErrorCodeNotFound)
 }
 
 func TestFaultPhotoOfExactly10MiBIsAccepted(t *testing.T) {
 	t.Parallel()
-	f := newLaundryFixture(t)
+	laundry := testkit.NewServer(t).CreateLaundry()
 
-	f.reportWasher(f.tenant, padFile(newSmallJPEG(t), 10<<20))
+	laundry.ReportWasher(laundry.Anna, padFile(newSmallJPEG(), 10<<20))
 
-	require.Equal(t, 1, f.countPhotoFiles())
+	require.Equal(t, 1, laundry.CountPhotoFiles())
 }
 
 func TestRefusedFaultPhotoStoresNothing(t *testing.T) {
 	t.Parallel()
-	f := newLaundryFixture(t)
+	laundry := testkit.NewServer(t).CreateLaundry()
 
 	for _, testCase := range []struct {
 		file           []byte
@@ -76,74 +68,72 @@ func TestRefusedFaultPhotoStoresNothing(t *testing.T) {
 		expectedCode   api.ErrorCode
 	}{
 		{[]byte("%PDF-1.7"), http.StatusUnprocessableEntity, api.ErrorCodePhotoInvalid},
-		{padFile(newSmallJPEG(t), 10<<20+1), http.StatusRequestEntityTooLarge, api.ErrorCodePhotoTooLarge},
-		{padFile(newSmallJPEG(t), 20<<20), http.StatusRequestEntityTooLarge, api.ErrorCodePhotoTooLarge},
+		{padFile(newSmallJPEG(), 10<<20+1), http.StatusRequestEntityTooLarge, api.ErrorCodePhotoTooLarge},
+		{padFile(newSmallJPEG(), 20<<20), http.StatusRequestEntityTooLarge, api.ErrorCodePhotoTooLarge},
 		{phototest.NewPNGHeader(10_000, 5_001), http.StatusRequestEntityTooLarge, api.ErrorCodePhotoTooLarge},
 	} {
-		f.tenant.PostFaultForm(f.newFaultFields(nil), testCase.file).RequireError(testCase.expectedStatus, testCase.expectedCode)
+		laundry.SendFault(laundry.Anna, nil, testCase.file).RequireError(testCase.expectedStatus, testCase.expectedCode)
 	}
 
-	require.Zero(t, f.CountRows("fault_reports"))
-	require.Zero(t, f.countPhotoFiles())
+	require.Zero(t, laundry.CountRows("fault_reports"))
+	require.Zero(t, laundry.CountPhotoFiles())
 }
 
 func TestAccountDeletionRemovesThePhotoAndKeepsAnAnonymousReport(t *testing.T) {
 	t.Parallel()
-	f := newLaundryFixture(t)
-	report := f.reportWasher(f.tenant, newSmallJPEG(t))
+	laundry := testkit.NewServer(t).CreateLaundry()
+	report := laundry.ReportWasher(laundry.Anna, newSmallJPEG())
 
-	f.tenant.Delete("/me").RequireStatus(http.StatusNoContent)
+	laundry.Anna.Delete("/me").RequireStatus(http.StatusNoContent)
 
-	require.Zero(t, f.countPhotoFiles())
+	require.Zero(t, laundry.CountPhotoFiles())
 	report.ApartmentLabel, report.PhotoURL = nil, nil
-	require.Equal(t, []api.FaultReport{report}, f.listBuildingFaults(false))
+	require.Equal(t, []api.FaultReport{report}, laundry.ListBuildingFaults(false))
 }
 
 // failCommits makes the COMMIT of every new report fail, which leaves what a crash before it would leave.
-func (f *laundryFixture) failCommits() {
-	f.t.Helper()
-	_, err := f.Pool.Exec(f.t.Context(), `
+func failCommits(laundry *testkit.Laundry) {
+	laundry.ExecuteSQL(`
 		CREATE FUNCTION fail_commit() RETURNS trigger LANGUAGE plpgsql AS $$ BEGIN RAISE 'commit failed'; END $$;
 		CREATE CONSTRAINT TRIGGER fail_commit AFTER INSERT ON fault_reports INITIALLY DEFERRED
 		FOR EACH ROW EXECUTE FUNCTION fail_commit()`)
-	require.NoError(f.t, err)
 }
 
 func TestJobDeletesThePhotoOfAReportThatWasNeverCommitted(t *testing.T) {
 	t.Parallel()
-	f := newLaundryFixture(t)
-	keptReport := f.reportWasher(f.neighbour, newSmallJPEG(t))
-	f.failCommits()
-	f.tenant.PostFaultForm(f.newFaultFields(nil), newSmallJPEG(t)).RequireStatus(http.StatusInternalServerError)
+	laundry := testkit.NewServer(t).CreateLaundry()
+	keptReport := laundry.ReportWasher(laundry.Ben, newSmallJPEG())
+	failCommits(laundry)
+	laundry.SendFault(laundry.Anna, nil, newSmallJPEG()).RequireStatus(http.StatusInternalServerError)
 
-	f.Clock.Advance(time.Hour)
-	require.NoError(t, f.App.Jobs.RunOnce(t.Context()))
+	laundry.Clock.Advance(time.Hour)
+	require.NoError(t, laundry.App.Jobs.RunOnce(t.Context()))
 
-	require.Equal(t, 1, f.countPhotoFiles())
-	f.manager.Get(*keptReport.PhotoURL).RequireStatus(http.StatusOK)
+	require.Equal(t, 1, laundry.CountPhotoFiles())
+	laundry.Manager.Get(*keptReport.PhotoURL).RequireStatus(http.StatusOK)
 }
 
 func TestJobKeepsAPhotoWhoseReportMayStillCommit(t *testing.T) {
 	t.Parallel()
-	f := newLaundryFixture(t)
-	f.failCommits()
-	f.tenant.PostFaultForm(f.newFaultFields(nil), newSmallJPEG(t)).RequireStatus(http.StatusInternalServerError)
+	laundry := testkit.NewServer(t).CreateLaundry()
+	failCommits(laundry)
+	laundry.SendFault(laundry.Anna, nil, newSmallJPEG()).RequireStatus(http.StatusInternalServerError)
 
-	f.Clock.Advance(httpapi.UploadTimeout)
-	require.NoError(t, f.App.Jobs.RunOnce(t.Context()))
+	laundry.Clock.Advance(httpapi.UploadTimeout)
+	require.NoError(t, laundry.App.Jobs.RunOnce(t.Context()))
 
-	require.Equal(t, 1, f.countPhotoFiles())
+	require.Equal(t, 1, laundry.CountPhotoFiles())
 }
 
 func TestJobDeletesOnlyThePhotosThatAnInterruptedAccountDeletionLeft(t *testing.T) {
 	t.Parallel()
-	f := newLaundryFixture(t)
-	f.reportWasher(f.tenant, newSmallJPEG(t))
-	keptReport := f.reportWasher(f.neighbour, newSmallJPEG(t))
-	require.NoError(t, f.Queries.DeleteUser(t.Context(), f.tenant.ID))
+	laundry := testkit.NewServer(t).CreateLaundry()
+	laundry.ReportWasher(laundry.Anna, newSmallJPEG())
+	keptReport := laundry.ReportWasher(laundry.Ben, newSmallJPEG())
+	require.NoError(t, laundry.Queries.DeleteUser(t.Context(), laundry.Anna.ID))
 
-	require.NoError(t, f.App.Jobs.RunOnce(t.Context()))
+	require.NoError(t, laundry.App.Jobs.RunOnce(t.Context()))
 
-	require.Equal(t, 1, f.countPhotoFiles())
-	f.manager.Get(*keptReport.PhotoURL).RequireStatus(http.StatusOK)
+	require.Equal(t, 1, laundry.CountPhotoFiles())
+	laundry.Manager.Get(*keptReport.PhotoURL).RequireStatus(http.StatusOK)
 }

@@ -15,166 +15,166 @@ import (
 
 func TestAcceptanceCheck11ReportedFaultWarnsUntilTheManagerResolvesIt(t *testing.T) {
 	t.Parallel()
-	f := newLaundryFixture(t)
+	laundry := testkit.NewServer(t).CreateLaundry()
 
-	report := f.reportWasher(f.tenant, nil)
+	report := laundry.ReportWasher(laundry.Anna, nil)
 
 	require.Equal(t, api.FaultStatusOpen, report.Status)
-	require.Equal(t, []api.FaultReport{report}, f.listBuildingFaults(false))
-	require.Equal(t, api.ApplianceStatusFaulty, f.getSchedule().Appliances[0].Status)
+	require.Equal(t, []api.FaultReport{report}, laundry.ListBuildingFaults(false))
+	require.Equal(t, api.ApplianceStatusFaulty, laundry.GetSchedule(laundry.Ben, testkit.StartTime).Appliances[0].Status)
 
-	f.setFaultStatus(report, api.FaultStatusResolved).RequireStatus(http.StatusOK)
+	laundry.SendFaultStatus(report, api.FaultStatusResolved).RequireStatus(http.StatusOK)
 
-	require.Empty(t, f.listBuildingFaults(false))
-	require.Equal(t, api.ApplianceStatusOk, f.getSchedule().Appliances[0].Status)
+	require.Empty(t, laundry.ListBuildingFaults(false))
+	require.Equal(t, api.ApplianceStatusOk, laundry.GetSchedule(laundry.Ben, testkit.StartTime).Appliances[0].Status)
 }
 
 func TestFaultReportNamesItsRoomApplianceApartmentAndLocalDate(t *testing.T) {
 	t.Parallel()
-	f := newLaundryFixture(t)
-	f.Clock.Set(testkit.ParseZurichTime("2027-02-02 00:30"))
+	laundry := testkit.NewServer(t).CreateLaundry()
+	laundry.SetTime("2027-02-02 00:30")
 
-	report := f.reportWasher(f.tenant, nil)
+	report := laundry.ReportWasher(laundry.Anna, nil)
 
 	require.Equal(t, api.FaultReport{
-		ID: report.ID, BuildingID: f.building.ID, RoomID: f.room.ID, RoomName: "Laundry room",
-		ApplianceID: &f.washer.ID, ApplianceName: new("Washer 1"), ApplianceType: new(api.ApplianceTypeWasher),
-		ApartmentLabel: new("2A"), Category: api.FaultCategoryNotWorking, Description: "Error E21",
-		Status: api.FaultStatusOpen, Date: "2027-02-02", CreatedAt: f.Clock.Now(),
+		ID: report.ID, BuildingID: laundry.Building.ID, RoomID: laundry.Room.ID, RoomName: "Laundry room",
+		ApplianceID: &laundry.Washer.ID, ApplianceName: new("Washer 1"), ApplianceType: new(api.ApplianceTypeWasher),
+		ApartmentLabel: new("1A"), Category: api.FaultCategoryNotWorking, Description: "Error E21",
+		Status: api.FaultStatusOpen, Date: "2027-02-02", CreatedAt: laundry.Clock.Now(),
 	}, report)
 }
 
 func TestFaultOnTheRoomWarnsWithoutMarkingAnAppliance(t *testing.T) {
 	t.Parallel()
-	f := newLaundryFixture(t)
+	laundry := testkit.NewServer(t).CreateLaundry()
 
-	f.tenant.PostFaultForm(f.newFaultFields(map[string]string{"applianceId": "", "category": "dirty"}), nil).RequireStatus(http.StatusCreated)
+	laundry.SendFault(laundry.Anna, map[string]string{"applianceId": "", "category": "dirty"}, nil).RequireStatus(http.StatusCreated)
 
-	schedule := f.getSchedule()
-	require.Equal(t, []api.FaultSummary{{Category: api.FaultCategoryDirty, CreatedAt: f.Clock.Now()}}, schedule.UnresolvedFaults)
+	schedule := laundry.GetSchedule(laundry.Ben, testkit.StartTime)
+	require.Equal(t, []api.FaultSummary{{Category: api.FaultCategoryDirty, CreatedAt: laundry.Clock.Now()}}, schedule.UnresolvedFaults)
 	require.Equal(t, api.ApplianceStatusOk, schedule.Appliances[0].Status)
 }
 
 func TestApplianceStaysFaultyWhileAnotherReportIsUnresolved(t *testing.T) {
 	t.Parallel()
-	f := newLaundryFixture(t)
-	firstReport, secondReport := f.reportWasher(f.tenant, nil), f.reportWasher(f.neighbour, nil)
-	f.setFaultStatus(secondReport, api.FaultStatusAcknowledged).RequireStatus(http.StatusOK)
+	laundry := testkit.NewServer(t).CreateLaundry()
+	firstReport, secondReport := laundry.ReportWasher(laundry.Anna, nil), laundry.ReportWasher(laundry.Ben, nil)
+	laundry.SendFaultStatus(secondReport, api.FaultStatusAcknowledged).RequireStatus(http.StatusOK)
 
-	f.setFaultStatus(firstReport, api.FaultStatusResolved).RequireStatus(http.StatusOK)
+	laundry.SendFaultStatus(firstReport, api.FaultStatusResolved).RequireStatus(http.StatusOK)
 
-	require.Equal(t, api.ApplianceStatusFaulty, f.getSchedule().Appliances[0].Status)
+	require.Equal(t, api.ApplianceStatusFaulty, laundry.GetSchedule(laundry.Ben, testkit.StartTime).Appliances[0].Status)
 }
 
 func TestConcurrentResolutionsLeaveTheApplianceOk(t *testing.T) {
 	t.Parallel()
-	f := newLaundryFixture(t)
+	laundry := testkit.NewServer(t).CreateLaundry()
 	reports := make([]api.FaultReport, 8)
 	for index := range reports {
-		reports[index] = f.reportWasher(f.tenant, nil)
+		reports[index] = laundry.ReportWasher(laundry.Anna, nil)
 	}
 
 	responses := testkit.SendConcurrently(len(reports), func(index int) testkit.Response {
-		return f.setFaultStatus(reports[index], api.FaultStatusResolved)
+		return laundry.SendFaultStatus(reports[index], api.FaultStatusResolved)
 	})
 
 	require.Equal(t, map[int]int{http.StatusOK: len(reports)}, testkit.CountStatuses(responses))
-	require.Equal(t, api.ApplianceStatusOk, f.getSchedule().Appliances[0].Status)
+	require.Equal(t, api.ApplianceStatusOk, laundry.GetSchedule(laundry.Ben, testkit.StartTime).Appliances[0].Status)
 }
 
 func TestResolvingAnApplianceResolvesAllItsReports(t *testing.T) {
 	t.Parallel()
-	f := newLaundryFixture(t)
-	f.reportWasher(f.tenant, nil)
-	f.reportWasher(f.neighbour, nil)
+	laundry := testkit.NewServer(t).CreateLaundry()
+	laundry.ReportWasher(laundry.Anna, nil)
+	laundry.ReportWasher(laundry.Ben, nil)
 
-	f.manager.Post(fmt.Sprintf("/appliances/%s/resolve-faults", f.washer.ID), nil).RequireStatus(http.StatusNoContent)
+	laundry.Manager.Post(fmt.Sprintf("/appliances/%s/resolve-faults", laundry.Washer.ID), nil).RequireStatus(http.StatusNoContent)
 
-	require.Len(t, f.listBuildingFaults(true), 2)
-	require.Equal(t, api.ApplianceStatusOk, f.getSchedule().Appliances[0].Status)
+	require.Len(t, laundry.ListBuildingFaults(true), 2)
+	require.Equal(t, api.ApplianceStatusOk, laundry.GetSchedule(laundry.Ben, testkit.StartTime).Appliances[0].Status)
 }
 
 func TestResolvingAnApplianceNotifiesEachReporterOnce(t *testing.T) {
 	t.Parallel()
-	f := newLaundryFixture(t)
-	for _, reporter := range []*testkit.User{f.tenant, f.tenant, f.neighbour} {
-		f.reportWasher(reporter, nil)
+	laundry := testkit.NewServer(t).CreateLaundry()
+	for _, reporter := range []*testkit.User{laundry.Anna, laundry.Anna, laundry.Ben} {
+		laundry.ReportWasher(reporter, nil)
 	}
 
-	f.manager.Post(fmt.Sprintf("/appliances/%s/resolve-faults", f.washer.ID), nil).RequireStatus(http.StatusNoContent)
+	laundry.Manager.Post(fmt.Sprintf("/appliances/%s/resolve-faults", laundry.Washer.ID), nil).RequireStatus(http.StatusNoContent)
 
-	require.Len(t, f.dispatchPushes(f.tenant.ID), 1)
-	require.Len(t, f.dispatchPushes(f.neighbour.ID), 1)
+	require.Len(t, laundry.DispatchPushes(laundry.Anna), 1)
+	require.Len(t, laundry.DispatchPushes(laundry.Ben), 1)
 }
 
 func TestFaultStatusCannotMoveBackward(t *testing.T) {
 	t.Parallel()
-	f := newLaundryFixture(t)
-	report := f.reportWasher(f.tenant, nil)
-	f.setFaultStatus(report, api.FaultStatusResolved).RequireStatus(http.StatusOK)
+	laundry := testkit.NewServer(t).CreateLaundry()
+	report := laundry.ReportWasher(laundry.Anna, nil)
+	laundry.SendFaultStatus(report, api.FaultStatusResolved).RequireStatus(http.StatusOK)
 
-	f.setFaultStatus(report, api.FaultStatusAcknowledged).RequireError(http.StatusConflict, api.ErrorCodeInvalidState)
+	laundry.SendFaultStatus(report, api.FaultStatusAcknowledged).RequireError(http.StatusConflict, api.ErrorCodeInvalidState)
 }
 
 func TestNewFaultNotifiesEveryManagerAndNoTenant(t *testing.T) {
 	t.Parallel()
-	f := newLaundryFixture(t)
-	secondManager := f.building.AddManager("")
+	laundry := testkit.NewServer(t).CreateLaundry()
+	secondManager := laundry.Building.AddManager("")
 
-	f.reportWasher(f.tenant, nil)
+	laundry.ReportWasher(laundry.Anna, nil)
 
-	for _, manager := range []*testkit.User{f.manager, secondManager} {
-		pushes := f.dispatchPushes(manager.ID)
+	for _, manager := range []*testkit.User{laundry.Manager, secondManager} {
+		pushes := laundry.DispatchPushes(manager)
 		require.Len(t, pushes, 1)
 		require.Equal(t, "Laundry room, Washer 1: not working. The details are in Oblo.", pushes[0].Body)
 	}
-	require.Empty(t, f.dispatchPushes(f.neighbour.ID))
+	require.Empty(t, laundry.DispatchPushes(laundry.Ben))
 }
 
 func TestReporterIsNotifiedOfTheResolutionOnlyAndOnce(t *testing.T) {
 	t.Parallel()
-	f := newLaundryFixture(t)
-	report := f.reportWasher(f.tenant, nil)
+	laundry := testkit.NewServer(t).CreateLaundry()
+	report := laundry.ReportWasher(laundry.Anna, nil)
 
 	for _, status := range []api.FaultStatus{api.FaultStatusAcknowledged, api.FaultStatusResolved, api.FaultStatusResolved} {
-		f.setFaultStatus(report, status).RequireStatus(http.StatusOK)
+		laundry.SendFaultStatus(report, status).RequireStatus(http.StatusOK)
 	}
 
-	pushes := f.dispatchPushes(f.tenant.ID)
+	pushes := laundry.DispatchPushes(laundry.Anna)
 	require.Len(t, pushes, 1)
 	require.Equal(t, api.NotificationTypeFaultResolved, pushes[0].Type)
 }
 
 func TestFaultReportIsHiddenFromAnotherTenant(t *testing.T) {
 	t.Parallel()
-	f := newLaundryFixture(t)
-	report := f.reportWasher(f.tenant, nil)
+	laundry := testkit.NewServer(t).CreateLaundry()
+	report := laundry.ReportWasher(laundry.Anna, nil)
 
-	f.neighbour.Get("/faults/"+report.ID.String()).RequireError(http.StatusNotFound, api.ErrorCodeNotFound)
+	laundry.Ben.Get("/faults/"+report.ID.String()).RequireError(http.StatusNotFound, api.ErrorCodeNotFound)
 }
 
 func TestReporterCannotResolveTheirFault(t *testing.T) {
 	t.Parallel()
-	f := newLaundryFixture(t)
-	report := f.reportWasher(f.tenant, nil)
+	laundry := testkit.NewServer(t).CreateLaundry()
+	report := laundry.ReportWasher(laundry.Anna, nil)
 
-	response := f.tenant.Patch("/faults/"+report.ID.String(), api.FaultReportPatch{Status: api.FaultStatusResolved})
+	response := laundry.Anna.Patch("/faults/"+report.ID.String(), api.FaultReportPatch{Status: api.FaultStatusResolved})
 
 	response.RequireError(http.StatusForbidden, api.ErrorCodeForbidden)
 }
 
 func TestOwnFaultReportsArePaginatedNewestFirst(t *testing.T) {
 	t.Parallel()
-	f := newLaundryFixture(t)
-	f.reportWasher(f.neighbour, nil)
+	laundry := testkit.NewServer(t).CreateLaundry()
+	laundry.ReportWasher(laundry.Ben, nil)
 	var reports []api.FaultReport
 	for range 3 {
-		f.Clock.Advance(time.Minute)
-		reports = slices.Insert(reports, 0, f.reportWasher(f.tenant, nil))
+		laundry.Clock.Advance(time.Minute)
+		reports = slices.Insert(reports, 0, laundry.ReportWasher(laundry.Anna, nil))
 	}
 
-	firstPage := testkit.Decode[api.FaultReportList](f.tenant.Get("/faults?limit=2"), http.StatusOK)
-	lastPage := testkit.Decode[api.FaultReportList](f.tenant.Get("/faults?limit=2&cursor="+*firstPage.NextCursor), http.StatusOK)
+	firstPage := testkit.Decode[api.FaultReportList](laundry.Anna.Get("/faults?limit=2"), http.StatusOK)
+	lastPage := testkit.Decode[api.FaultReportList](laundry.Anna.Get("/faults?limit=2&cursor="+*firstPage.NextCursor), http.StatusOK)
 
 	require.Equal(t, reports[:2], firstPage.Items)
 	require.Equal(t, api.FaultReportList{Items: reports[2:]}, lastPage)
@@ -182,10 +182,10 @@ func TestOwnFaultReportsArePaginatedNewestFirst(t *testing.T) {
 
 func TestFormerMemberListsNoFaultReportsOfThatBuilding(t *testing.T) {
 	t.Parallel()
-	f := newLaundryFixture(t)
-	f.reportWasher(f.tenant, nil)
+	laundry := testkit.NewServer(t).CreateLaundry()
+	laundry.ReportWasher(laundry.Anna, nil)
 
-	f.tenant.Post(fmt.Sprintf("/buildings/%s/leave", f.building.ID), nil).RequireStatus(http.StatusNoContent)
+	laundry.Anna.Post(laundry.GetBuildingPath("/leave"), nil).RequireStatus(http.StatusNoContent)
 
-	require.Empty(t, testkit.Decode[api.FaultReportList](f.tenant.Get("/faults"), http.StatusOK).Items)
+	require.Empty(t, testkit.Decode[api.FaultReportList](laundry.Anna.Get("/faults"), http.StatusOK).Items)
 }

@@ -43,7 +43,7 @@ var (
 func (l fieldLimit) send(t *testing.T, server *testkit.Server, operations []contractOperation, value any) testkit.Response {
 	t.Helper()
 	index := slices.IndexFunc(operations, func(operation contractOperation) bool { return operation.OperationID == l.operationID })
-	return prepareOperation(t, server, operations[index]).sendField(t, l.field, value)
+	return prepareOperation(server, operations[index]).sendField(t, l.field, value)
 }
 
 func (l fieldLimit) assertAccepted(t *testing.T, response testkit.Response) {
@@ -114,14 +114,14 @@ func TestNameInAnyScriptIsStoredAsTyped(t *testing.T) {
 
 func TestPageHoldsAtMostOneHundredRows(t *testing.T) {
 	t.Parallel()
-	f := newLaundryFixture(t)
+	laundry := testkit.NewServer(t).CreateLaundry()
 	for range 101 {
-		f.createInvitation(api.RoleTenant, 1)
+		laundry.CreateInvitation(api.RoleTenant, 1)
 	}
 
-	list := testkit.Decode[api.InvitationList](f.manager.Get(f.getBuildingPath("/invitations?limit=100")), http.StatusOK)
+	list := testkit.Decode[api.InvitationList](laundry.Manager.Get(laundry.GetBuildingPath("/invitations?limit=100")), http.StatusOK)
 
 	assert.Len(t, list.Items, 100)
 	assert.NotNil(t, list.NextCursor)
-	f.manager.Get(f.getBuildingPath("/invitations?limit=101")).RequireInvalidField("limit")
+	laundry.Manager.Get(laundry.GetBuildingPath("/invitations?limit=101")).RequireInvalidField("limit")
 }

@@ -25,12 +25,11 @@ type preparedOperation struct {
 	client  *testkit.Client
 }
 
-func prepareOperation(t *testing.T, server *testkit.Server, operation contractOperation) preparedOperation {
-	t.Helper()
-	f, example := operation.prepare(t, server)
-	client := f.tenant.Client
+func prepareOperation(server *testkit.Server, operation contractOperation) preparedOperation {
+	laundry, example := operation.prepare(server)
+	client := laundry.Anna.Client
 	if audience := operationCases[operation.OperationID].audience; audience == managers || audience == anyManager {
-		client = f.manager.Client
+		client = laundry.Manager.Client
 	}
 	return preparedOperation{contractOperation: operation, example: example, client: client}
 }
@@ -39,7 +38,7 @@ func forEachOperation(t *testing.T, test func(server *testkit.Server, operation 
 	t.Helper()
 	server := testkit.NewServer(t)
 	for _, operation := range listContractOperations(t) {
-		test(server, prepareOperation(t, server, operation))
+		test(server, prepareOperation(server, operation))
 	}
 }
 

@@ -11,139 +11,134 @@ import (
 	"oblo/internal/testkit"
 )
 
-const (
-	mondayMorning  = "2027-02-01 08:00"
-	tuesdayMorning = "2027-02-02 08:00"
-	tuesdayNoon    = "2027-02-02 12:00"
-	fridayMorning  = "2027-02-05 08:00"
-)
-
 // forEachDeparture runs test once for each way in which the tenant's membership can end.
-func forEachDeparture(t *testing.T, test func(f *laundryFixture, depart func())) {
+func forEachDeparture(t *testing.T, test func(t *testing.T, laundry *testkit.Laundry, depart func())) {
 	t.Helper()
-	departures := map[string]func(*laundryFixture) testkit.Response{
-		"leaving": func(f *laundryFixture) testkit.Response { return f.tenant.Post(f.getBuildingPath("/leave"), nil) },
-		"removal": func(f *laundryFixture) testkit.Response {
-			return f.manager.Delete(getMembershipPath(f.tenant.MembershipID))
+	departures := map[string]func(*testkit.Laundry) testkit.Response{
+		"leaving": func(laundry *testkit.Laundry) testkit.Response {
+			return laundry.Anna.Post(laundry.GetBuildingPath("/leave"), nil)
 		},
-		"account deletion": func(f *laundryFixture) testkit.Response { return f.tenant.Delete("/me") },
+		"removal": func(laundry *testkit.Laundry) testkit.Response {
+			return laundry.Manager.Delete(getMembershipPath(laundry.Anna.MembershipID))
+		},
+		"account deletion": func(laundry *testkit.Laundry) testkit.Response { return laundry.Anna.Delete("/me") },
 	}
 	for name, send := range departures {
 		t.Run(name, func(t *testing.T) {
 			t.Parallel()
-			f := newLaundryFixture(t)
-			test(f, func() { send(f).RequireStatus(http.StatusNoContent) })
+			laundry := testkit.NewServer(t).CreateLaundry()
+			test(t, laundry, func() { send(laundry).RequireStatus(http.StatusNoContent) })
 		})
 	}
 }
 
 func TestMembersAreListedByApartmentInNaturalOrder(t *testing.T) {
 	t.Parallel()
-	f := newLaundryFixture(t)
-	f.building.AddTenant("10A")
-	f.building.AddTenant("2A")
+	laundry := testkit.NewServer(t).CreateLaundry()
+	laundry.Building.AddTenant("10A")
+	laundry.Building.AddTenant("2B")
 
-	assert.Equal(t, []string{"", "2A", "2A", "3B", "10A"}, collectPagedField(f.manager, f.getBuildingPath("/members"), "apartmentLabel"))
+	assert.Equal(t, []string{"", "1A", "2B", "2B", "3C", "10A"}, collectPagedField(laundry.Manager, laundry.GetBuildingPath("/members"), "apartmentLabel"))
 }
 
 func TestCorrectedLabelDecidesWhoSharesAnApartment(t *testing.T) {
 	t.Parallel()
-	f := newLaundryFixture(t)
+	laundry := testkit.NewServer(t).CreateLaundry()
 
-	response := f.manager.Patch(getMembershipPath(f.tenant.MembershipID), api.MemberPatch{ApartmentLabel: " 3b "})
+	response := laundry.Manager.Patch(getMembershipPath(laundry.Anna.MembershipID), api.MemberPatch{ApartmentLabel: " 2b "})
 
-	expectedMember := api.Member{ID: f.tenant.MembershipID, DisplayName: f.tenant.DisplayName, ApartmentLabel: "3b", Role: api.RoleTenant}
+	expectedMember := api.Member{ID: laundry.Anna.MembershipID, DisplayName: laundry.Anna.DisplayName, ApartmentLabel: "2b", Role: api.RoleTenant}
 	assert.Equal(t, expectedMember, testkit.Decode[api.Member](response, http.StatusOK))
-	assert.True(t, getMe(f.neighbour).Memberships[0].SharesApartment)
+	assert.True(t, getMe(laundry.Ben).Memberships[0].SharesApartment)
 }
 
 func TestTenantLabelCannotBeEmptied(t *testing.T) {
 	t.Parallel()
-	f := newLaundryFixture(t)
+	laundry := testkit.NewServer(t).CreateLaundry()
 
-	response := f.manager.Patch(getMembershipPath(f.tenant.MembershipID), api.MemberPatch{ApartmentLabel: " "})
+	response := laundry.Manager.Patch(getMembershipPath(laundry.Anna.MembershipID), api.MemberPatch{ApartmentLabel: " "})
 
 	response.RequireError(http.StatusUnprocessableEntity, api.ErrorCodeApartmentLabelRequired)
 }
 
 func TestManagerCanBookOnceTheyHaveAnApartment(t *testing.T) {
 	t.Parallel()
-	f := newLaundryFixture(t)
-	f.manager.Post("/bookings", f.newSlotInput(tuesdayMorning)).RequireError(http.StatusUnprocessableEntity, api.ErrorCodeApartmentLabelRequired)
+	laundry := testkit.NewServer(t).CreateLaundry()
+	laundry.SendBooking(laundry.Manager, tuesdayMorning).RequireError(http.StatusUnprocessableEntity, api.ErrorCodeApartmentLabelRequired)
 
-	f.manager.Patch(getMembershipPath(f.manager.MembershipID), api.MemberPatch{ApartmentLabel: "EG"}).RequireStatus(http.StatusOK)
+	laundry.Manager.Patch(getMembershipPath(laundry.Manager.MembershipID), api.MemberPatch{ApartmentLabel: "EG"}).RequireStatus(http.StatusOK)
 
-	f.manager.Post("/bookings", f.newSlotInput(tuesdayMorning)).RequireStatus(http.StatusCreated)
+	laundry.SendBooking(laundry.Manager, tuesdayMorning).RequireStatus(http.StatusCreated)
 }
 
 func TestDepartureRemovesTheMemberFromTheList(t *testing.T) {
 	t.Parallel()
-	forEachDeparture(t, func(f *laundryFixture, depart func()) {
+	forEachDeparture(t, func(t *testing.T, laundry *testkit.Laundry, depart func()) {
 		depart()
 
-		assert.Equal(f.t, []string{"", "3B"}, collectPagedField(f.manager, f.getBuildingPath("/members"), "apartmentLabel"))
+		assert.Equal(t, []string{"", "2B", "3C"}, collectPagedField(laundry.Manager, laundry.GetBuildingPath("/members"), "apartmentLabel"))
 	})
 }
 
 func TestDepartureFreesUpcomingBookingsAndNotifiesWaiters(t *testing.T) {
 	t.Parallel()
-	forEachDeparture(t, func(f *laundryFixture, depart func()) {
-		f.createBooking(f.tenant, tuesdayMorning)
-		f.createTuesdayWaitAlert(f.neighbour)
+	forEachDeparture(t, func(t *testing.T, laundry *testkit.Laundry, depart func()) {
+		laundry.Book(laundry.Anna, tuesdayMorning)
+		laundry.CreateWaitAlert(laundry.Ben, tuesdayMorning)
 
 		depart()
 
-		assert.Equal(f.t, api.SlotStateFree, f.getSlotState(tuesdayMorning))
-		pushes := f.dispatchPushes(f.neighbour.ID)
-		require.Len(f.t, pushes, 1)
-		assert.Equal(f.t, api.NotificationTypeSlotFreed, pushes[0].Type)
+		assert.Equal(t, api.SlotStateFree, laundry.GetSlot(laundry.Manager, tuesdayMorning).State)
+		pushes := laundry.DispatchPushes(laundry.Ben)
+		require.Len(t, pushes, 1)
+		assert.Equal(t, api.NotificationTypeSlotFreed, pushes[0].Type)
 	})
 }
 
 func TestDepartureCompletesACheckedInBooking(t *testing.T) {
 	t.Parallel()
-	forEachDeparture(t, func(f *laundryFixture, depart func()) {
-		f.Clock.Set(testkit.ParseZurichTime("2027-02-01 08:10"))
-		booking := f.createBooking(f.tenant, mondayMorning)
+	forEachDeparture(t, func(t *testing.T, laundry *testkit.Laundry, depart func()) {
+		laundry.SetTime("2027-02-01 08:10")
+		booking := laundry.Book(laundry.Anna, mondayMorning)
 
 		depart()
 
-		assert.Equal(f.t, 1, f.CountRows("bookings WHERE id = $1 AND status = 'completed'", booking.ID))
+		assert.Equal(t, 1, laundry.CountRows("bookings WHERE id = $1 AND status = 'completed'", booking.ID))
 	})
 }
 
 func TestDepartureEndsFixedTimes(t *testing.T) {
 	t.Parallel()
-	forEachDeparture(t, func(f *laundryFixture, depart func()) {
-		f.createFixedTime(f.tenant)
+	forEachDeparture(t, func(t *testing.T, laundry *testkit.Laundry, depart func()) {
+		laundry.CreateFixedTime(laundry.Anna, 5, "08:00", 120)
 
 		depart()
 
-		assert.Equal(f.t, api.SlotStateFree, f.getSlotState(fridayMorning))
-		assert.Zero(f.t, f.CountRows("fixed_requests WHERE status <> 'ended'"))
+		assert.Equal(t, api.SlotStateFree, laundry.GetSlot(laundry.Manager, fridayMorning).State)
+		assert.Zero(t, laundry.CountRows("fixed_requests WHERE status <> 'ended'"))
 	})
 }
 
 func TestDepartureDropsWaitAlerts(t *testing.T) {
 	t.Parallel()
-	forEachDeparture(t, func(f *laundryFixture, depart func()) {
-		f.createBooking(f.neighbour, tuesdayMorning)
-		f.createTuesdayWaitAlert(f.tenant)
+	forEachDeparture(t, func(t *testing.T, laundry *testkit.Laundry, depart func()) {
+		laundry.Book(laundry.Ben, tuesdayMorning)
+		laundry.CreateWaitAlert(laundry.Anna, tuesdayMorning)
 
 		depart()
 
-		assert.Equal(f.t, new(1), f.createTuesdayWaitAlert(f.building.AddTenant("1A")).Position)
+		assert.Equal(t, new(1), laundry.CreateWaitAlert(laundry.Building.AddTenant("1A"), tuesdayMorning).Position)
 	})
 }
 
 func TestOnlyManagerOfABuildingWithTenantsCannotLeave(t *testing.T) {
 	t.Parallel()
-	f := newLaundryFixture(t)
+	laundry := testkit.NewServer(t).CreateLaundry()
 
-	f.manager.Post(f.getBuildingPath("/leave"), nil).RequireError(http.StatusConflict, api.ErrorCodeOnlyManager)
-	f.manager.Delete(getMembershipPath(f.manager.MembershipID)).RequireError(http.StatusConflict, api.ErrorCodeOnlyManager)
+	laundry.Manager.Post(laundry.GetBuildingPath("/leave"), nil).RequireError(http.StatusConflict, api.ErrorCodeOnlyManager)
+	laundry.Manager.Delete(getMembershipPath(laundry.Manager.MembershipID)).RequireError(http.StatusConflict, api.ErrorCodeOnlyManager)
 
-	assert.True(t, getMe(f.manager).Memberships[0].OnlyManager)
+	assert.True(t, getMe(laundry.Manager).Memberships[0].OnlyManager)
 }
 
 func TestOnlyManagerOfABuildingWithoutTenantsCanLeave(t *testing.T) {
@@ -157,26 +152,26 @@ func TestOnlyManagerOfABuildingWithoutTenantsCanLeave(t *testing.T) {
 
 func TestRemovalRevokesTheCodesThatTheMemberUsedOrCreated(t *testing.T) {
 	t.Parallel()
-	f := newLaundryFixture(t)
-	used, unrelated, user := f.createInvitation(api.RoleManager, 5), f.createInvitation(api.RoleTenant, 5), f.CreateUser()
+	laundry := testkit.NewServer(t).CreateLaundry()
+	used, unrelated, user := laundry.CreateInvitation(api.RoleManager, 5), laundry.CreateInvitation(api.RoleTenant, 5), laundry.CreateUser()
 	membership := joinBuilding(user, used.Code, "")
 	input := api.InvitationInput{Role: api.RoleTenant, MaxUses: 5, ExpiresAt: used.ExpiresAt}
-	created := testkit.Decode[api.Invitation](user.Post(f.getBuildingPath("/invitations"), input), http.StatusCreated)
+	created := testkit.Decode[api.Invitation](user.Post(laundry.GetBuildingPath("/invitations"), input), http.StatusCreated)
 
-	f.manager.Delete(getMembershipPath(membership.ID)).RequireStatus(http.StatusNoContent)
+	laundry.Manager.Delete(getMembershipPath(membership.ID)).RequireStatus(http.StatusNoContent)
 
-	assert.True(t, f.getInvitation(used.ID).Revoked)
-	assert.True(t, f.getInvitation(created.ID).Revoked)
-	assert.False(t, f.getInvitation(unrelated.ID).Revoked)
+	assert.True(t, laundry.GetInvitation(used.ID).Revoked)
+	assert.True(t, laundry.GetInvitation(created.ID).Revoked)
+	assert.False(t, laundry.GetInvitation(unrelated.ID).Revoked)
 }
 
 func TestLeavingRevokesNoCode(t *testing.T) {
 	t.Parallel()
-	f := newLaundryFixture(t)
-	invitation, user := f.createInvitation(api.RoleTenant, 5), f.CreateUser()
+	laundry := testkit.NewServer(t).CreateLaundry()
+	invitation, user := laundry.CreateInvitation(api.RoleTenant, 5), laundry.CreateUser()
 	joinBuilding(user, invitation.Code, "1A")
 
-	user.Post(f.getBuildingPath("/leave"), nil).RequireStatus(http.StatusNoContent)
+	user.Post(laundry.GetBuildingPath("/leave"), nil).RequireStatus(http.StatusNoContent)
 
-	assert.False(t, f.getInvitation(invitation.ID).Revoked)
+	assert.False(t, laundry.GetInvitation(invitation.ID).Revoked)
 }

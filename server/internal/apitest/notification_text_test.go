@@ -2,87 +2,95 @@ package apitest
 
 import (
 	"net/http"
+	"slices"
 	"testing"
-	"time"
 
-	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
 	"oblo/api"
+	"oblo/internal/db"
 	"oblo/internal/notification"
+	"oblo/internal/page"
 	"oblo/internal/testkit"
 )
 
 func TestNotificationUsesTheLanguageAtDispatchAndTheBuildingsTimezone(t *testing.T) {
 	t.Parallel()
-	f := newLaundryFixture(t)
-	f.enqueue(f.newSlotFreed(), 1)
+	laundry := testkit.NewServer(t).CreateLaundry()
+	laundry.Enqueue(laundry.Anna, newSlotFreed(laundry), 1)
 
-	f.tenant.Patch("/me", api.UserPatch{Language: new(api.LanguageDe)}).RequireStatus(http.StatusOK)
+	laundry.Anna.Patch("/me", api.UserPatch{Language: new(api.LanguageDe)}).RequireStatus(http.StatusOK)
 
-	require.Equal(t, "Waschzeit frei: Dienstag, 2. Februar, 10:00", f.dispatchPushes(f.tenant.ID)[0].Title)
+	require.Equal(t, "Waschzeit frei: Dienstag, 2. Februar, 08:00", laundry.DispatchPushes(laundry.Anna)[0].Title)
 }
 
 func TestSlotFreedNotificationLocatesTheSlot(t *testing.T) {
 	t.Parallel()
-	f := newLaundryFixture(t)
+	laundry := testkit.NewServer(t).CreateLaundry()
 
-	f.enqueue(f.newSlotFreed(), 1)
+	laundry.Enqueue(laundry.Anna, newSlotFreed(laundry), 1)
 
-	push := f.dispatchPushes(f.tenant.ID)[0]
-	require.Equal(t, &f.building.ID, push.BuildingID)
-	require.Equal(t, &f.room.ID, push.RoomID)
-	require.Equal(t, new(f.getSlot().Start), push.Start)
+	push := laundry.DispatchPushes(laundry.Anna)[0]
+	require.Equal(t, &laundry.Building.ID, push.BuildingID)
+	require.Equal(t, &laundry.Room.ID, push.RoomID)
+	require.Equal(t, new(newTuesdaySlot(laundry).Start), push.Start)
 }
 
 func TestCancellationNotificationQuotesTheReasonAndEndsMidnightAt2400(t *testing.T) {
 	t.Parallel()
-	f := newLaundryFixture(t)
-	slot := notification.Slot{
-		RoomID: f.room.ID, Start: testkit.ParseZurichTime("2027-02-02 22:00"), End: testkit.ParseZurichTime("2027-02-03 00:00"),
-	}
+	laundry := testkit.NewServer(t).CreateLaundry(func(room *db.CreateRoomParams) { room.OpenToMin = 24 * 60 })
+	booking := laundry.Book(laundry.Anna, "2027-02-02 22:00")
 
-	f.enqueue(notification.NewBookingCancelled(uuid.New(), slot, "<Pump> & {{.Room}}"), 1)
+	laundry.SendManagerCancellation(booking.ID, "<Pump> & {{.Room}}").RequireStatus(http.StatusNoContent)
 
 	require.Equal(t,
 		"Laundry room: management cancelled your booking for Tuesday, 2 February, 22:00–24:00. Reason: <Pump> & {{.Room}}",
-		f.dispatchPushes(f.tenant.ID)[0].Body)
+		laundry.DispatchPushes(laundry.Anna)[0].Body)
 }
 
 func TestFixedTimeNotificationNamesItsWeekdayAndTimes(t *testing.T) {
 	t.Parallel()
-	f := newLaundryFixture(t)
+	laundry := testkit.NewServer(t).CreateLaundry()
 
-	f.enqueue(notification.NewFixedTimeApproved(notification.FixedTime{RoomID: f.room.ID, Weekday: 7, StartMinute: 510, DurationMin: 120}), 1)
+	laundry.CreateFixedTime(laundry.Anna, 7, "08:30", 120)
 
-	require.Contains(t, f.dispatchPushes(f.tenant.ID)[0].Body, "every Sunday, 08:30–10:30")
+	require.Contains(t, laundry.DispatchPushes(laundry.Anna)[0].Body, "every Sunday, 08:30–10:30")
+}
+
+// causeEveryNotification dispatches after each step, because the next would put its notifications out of date.
+func causeEveryNotification(laundry *testkit.Laundry) []notification.Push {
+	anna, manager := laundry.Anna, laundry.Manager
+	var request api.FixedRequest
+	var report api.FaultReport
+	for _, step := range []func(){
+		func() {
+			request, report = laundry.RequestFixedTime(anna, 4, "08:00", 120), laundry.ReportWasher(anna, nil)
+		},
+		func() { laundry.SendFixedAction(manager, request.ID, "reject") },
+		func() { laundry.SendFaultStatus(report, api.FaultStatusResolved) },
+		func() { laundry.Book(anna, fridayMorning); laundry.CreateBlock(fridayMorning, "2027-02-05 10:00") },
+		func() { request = laundry.CreateFixedTime(anna, 5, "08:00", 120) },
+		func() { laundry.SendFixedAction(manager, request.ID, "end") },
+		func() { laundry.Enqueue(anna, newSlotFreed(laundry), 1) },
+		func() { laundry.Book(anna, mondayMorning); laundry.RunJobsAt("2027-02-01 07:00") },
+		func() { laundry.RunJobsAt("2027-02-01 08:31") },
+	} {
+		step()
+		laundry.DispatchPushes(anna)
+	}
+	return slices.Concat(laundry.DispatchPushes(anna), laundry.DispatchPushes(manager))
 }
 
 func TestEveryNotificationTypeFillsAllItsPlaceholders(t *testing.T) {
 	t.Parallel()
-	f := newLaundryFixture(t)
-	slot, freeSlot := f.getSlot(), f.getSlot()
-	freeSlot.Start, freeSlot.End = slot.End, slot.End.Add(2*time.Hour)
-	fixedTime := notification.FixedTime{RoomID: f.room.ID, Weekday: 2, StartMinute: 480, DurationMin: 120}
-	fault := notification.Fault{RoomID: f.room.ID, Category: api.FaultCategoryLeak}
-	bookingID := f.bookSlot(f.tenant).ID
-	for _, content := range []notification.Content{
-		notification.NewReminder(bookingID, slot), notification.NewSlotFreed(freeSlot, freeSlot.End),
-		notification.NewBookingCancelled(bookingID, slot, ""), notification.NewFixedTimeSkipped(slot),
-		notification.NewFixedTimeRequested(fixedTime), notification.NewFixedTimeApproved(fixedTime),
-		notification.NewFixedTimeRejected(fixedTime), notification.NewFixedTimeEnded(fixedTime),
-		notification.NewFaultReported(fault), notification.NewFaultResolved(fault),
-	} {
-		f.enqueue(content, 1)
-	}
-	f.dispatchPushes(f.tenant.ID)
-	f.Clock.Set(slot.Start.Add(31 * time.Minute))
-	require.NoError(t, f.App.Booking.ApplyDeadlines(t.Context()))
+	contract, err := api.LoadContract()
+	require.NoError(t, err)
 
-	pushes := f.dispatchPushes(f.tenant.ID)
+	pushes := causeEveryNotification(testkit.NewServer(t).CreateLaundry())
 
-	require.Len(t, pushes, 11)
+	sentTypes := page.Map(pushes, func(push notification.Push) string { return string(push.Type) })
+	require.Subset(t, sentTypes, contract.Components.Schemas["NotificationType"].Value.Enum)
 	for _, push := range pushes {
 		assert.Contains(t, push.Body, "Laundry room", push.Type)
 		assert.NotContains(t, push.Title+push.Body, "<no value>", push.Type)

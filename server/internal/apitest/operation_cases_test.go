@@ -20,11 +20,11 @@ var (
 var operationCases = map[string]operationCase{
 	"getHealth":    withRecord(anyone, getNoID, "", nil),
 	"getReadiness": withRecord(anyone, getNoID, "", nil),
-	"requestSignInCode": withBody(anyone, func(f *laundryFixture) any {
-		return api.SignInCodeInput{Email: f.tenant.Email, Language: api.LanguageDe}
+	"requestSignInCode": withBody(anyone, func(laundry *testkit.Laundry) any {
+		return api.SignInCodeInput{Email: laundry.Anna.Email, Language: api.LanguageDe}
 	}),
-	"verifySignInCode": withBody(anyone, func(f *laundryFixture) any {
-		return api.VerificationInput{Email: f.tenant.Email, Code: f.RequestSignInCode(f.tenant.Email)}
+	"verifySignInCode": withBody(anyone, func(laundry *testkit.Laundry) any {
+		return api.VerificationInput{Email: laundry.Anna.Email, Code: laundry.RequestSignInCode(laundry.Anna.Email)}
 	}),
 
 	"signOut":              withRecord(anyUser, getNoID, "", nil),
@@ -35,8 +35,8 @@ var operationCases = map[string]operationCase{
 	"openEventSocket":      withRecord(anyUser, getNoID, "", nil),
 	"listFaqEntries":       withRecord(anyUser, getNoID, "language=en", nil),
 	"createSupportMessage": withRecord(anyUser, getNoID, "", api.SupportMessageInput{Text: "Hello"}),
-	"redeemInvitation": withBody(anyUser, func(f *laundryFixture) any {
-		return api.RedemptionInput{Code: addLaundryFixture(f.t, f.Server).createInvitation(api.RoleTenant, 1).Code, ApartmentLabel: new("1A")}
+	"redeemInvitation": withBody(anyUser, func(laundry *testkit.Laundry) any {
+		return api.RedemptionInput{Code: laundry.CreateLaundry().CreateInvitation(api.RoleTenant, 1).Code, ApartmentLabel: new("1A")}
 	}),
 	"listBuildings":      withRecord(anyUser, getNoID, "", nil),
 	"listBookings":       withRecord(anyUser, createBookingID, "scope=upcoming", nil),
@@ -47,17 +47,21 @@ var operationCases = map[string]operationCase{
 
 	"createBuilding": withRecord(anyManager, getNoID, "", api.BuildingInput{Name: "Parkweg 3", ManagerOrg: "Park"}),
 
-	"leaveBuilding": withRecord(members, func(f *laundryFixture) uuid.UUID { f.building.AddManager(""); return f.building.ID }, "", nil),
+	"leaveBuilding": withRecord(members, func(laundry *testkit.Laundry) uuid.UUID { laundry.Building.AddManager(""); return laundry.Building.ID }, "", nil),
 	"listRooms":     withRecord(members, getBuildingID, "", nil),
 	"getRoom":       withRecord(members, getRoomID, "", nil),
 	"getSchedule":   withRecord(members, getRoomID, "", nil),
-	"createBooking": withBody(members, func(f *laundryFixture) any { return f.newSlotInput(tuesdayMorning) }),
-	"createWaitAlert": withBody(members, func(f *laundryFixture) any {
-		f.createBooking(f.building.AddTenant("9Z"), tuesdayMorning)
-		return f.newSlotInput(tuesdayMorning)
+	"createBooking": withBody(members, func(laundry *testkit.Laundry) any { return laundry.NewSlotInput(tuesdayMorning) }),
+	"createWaitAlert": withBody(members, func(laundry *testkit.Laundry) any {
+		laundry.Book(laundry.Building.AddTenant("9Z"), tuesdayMorning)
+		return laundry.NewSlotInput(tuesdayMorning)
 	}),
-	"createFixedRequest": withBody(members, func(f *laundryFixture) any { return f.newFixedRequestInput() }),
-	"createFault":        {members, func(f *laundryFixture) exampleRequest { return exampleRequest{form: f.newFaultFields(nil)} }},
+	"createFixedRequest": withBody(members, func(laundry *testkit.Laundry) any {
+		return api.FixedRequestInput{RoomID: laundry.Room.ID, Weekday: 5, StartTime: "08:00", DurationMin: 120}
+	}),
+	"createFault": {members, func(laundry *testkit.Laundry) exampleRequest {
+		return exampleRequest{form: laundry.NewFaultFields(nil)}
+	}},
 
 	"getBuilding":               withRecord(managers, getBuildingID, "", nil),
 	"updateBuilding":            withRecord(managers, getBuildingID, "", api.BuildingPatch{}),
@@ -99,47 +103,53 @@ var operationCases = map[string]operationCase{
 	"getFaultPhoto":   withRecord(ownerAndManagers, createFaultID, "", nil),
 }
 
-func getNoID(*laundryFixture) uuid.UUID           { return uuid.Nil }
-func getBuildingID(f *laundryFixture) uuid.UUID   { return f.building.ID }
-func getRoomID(f *laundryFixture) uuid.UUID       { return f.room.ID }
-func getWasherID(f *laundryFixture) uuid.UUID     { return f.washer.ID }
-func createMemberID(f *laundryFixture) uuid.UUID  { return f.building.AddTenant("9Z").MembershipID }
-func createBookingID(f *laundryFixture) uuid.UUID { return f.createBooking(f.tenant, mondayMorning).ID }
-func createRequestID(f *laundryFixture) uuid.UUID { return f.requestFixedTime(f.tenant).ID }
-func createFaultID(f *laundryFixture) uuid.UUID {
-	return f.reportWasher(f.tenant, newSmallJPEG(f.t)).ID
+func getNoID(*testkit.Laundry) uuid.UUID               { return uuid.Nil }
+func getBuildingID(laundry *testkit.Laundry) uuid.UUID { return laundry.Building.ID }
+func getRoomID(laundry *testkit.Laundry) uuid.UUID     { return laundry.Room.ID }
+func getWasherID(laundry *testkit.Laundry) uuid.UUID   { return laundry.Washer.ID }
+func createMemberID(laundry *testkit.Laundry) uuid.UUID {
+	return laundry.Building.AddTenant("9Z").MembershipID
+}
+func createBookingID(laundry *testkit.Laundry) uuid.UUID {
+	return laundry.Book(laundry.Anna, mondayMorning).ID
+}
+func createRequestID(laundry *testkit.Laundry) uuid.UUID {
+	return laundry.RequestFixedTime(laundry.Anna, 5, "08:00", 120).ID
+}
+func createFaultID(laundry *testkit.Laundry) uuid.UUID {
+	return laundry.ReportWasher(laundry.Anna, newSmallJPEG()).ID
 }
 
-func createFixedTimeID(f *laundryFixture) uuid.UUID {
-	return f.createFixedTime(f.tenant).ID
+func createFixedTimeID(laundry *testkit.Laundry) uuid.UUID {
+	return laundry.CreateFixedTime(laundry.Anna, 5, "08:00", 120).ID
 }
 
-func createInvitationID(f *laundryFixture) uuid.UUID {
-	return f.createInvitation(api.RoleTenant, 1).ID
+func createInvitationID(laundry *testkit.Laundry) uuid.UUID {
+	return laundry.CreateInvitation(api.RoleTenant, 1).ID
 }
 
-func createCheckedInBookingID(f *laundryFixture) uuid.UUID {
-	f.Clock.Advance(15 * time.Minute)
-	return createBookingID(f)
+func createCheckedInBookingID(laundry *testkit.Laundry) uuid.UUID {
+	laundry.Clock.Advance(15 * time.Minute)
+	return createBookingID(laundry)
 }
 
-func createNoShowID(f *laundryFixture) uuid.UUID {
-	bookingID := createBookingID(f)
-	f.Clock.Advance(45 * time.Minute)
+func createNoShowID(laundry *testkit.Laundry) uuid.UUID {
+	bookingID := createBookingID(laundry)
+	laundry.Clock.Advance(45 * time.Minute)
 	return bookingID
 }
 
-func createWaitAlertID(f *laundryFixture) uuid.UUID {
-	f.createBooking(f.neighbour, tuesdayMorning)
-	return f.createTuesdayWaitAlert(f.tenant).ID
+func createWaitAlertID(laundry *testkit.Laundry) uuid.UUID {
+	laundry.Book(laundry.Ben, tuesdayMorning)
+	return laundry.CreateWaitAlert(laundry.Anna, tuesdayMorning).ID
 }
 
-func createBlockID(f *laundryFixture) uuid.UUID {
-	return testkit.Decode[api.Block](f.manager.Post(f.getRoomPath("/blocks"), exampleBlock), http.StatusCreated).ID
+func createBlockID(laundry *testkit.Laundry) uuid.UUID {
+	return testkit.Decode[api.Block](laundry.Manager.Post(laundry.GetRoomPath("/blocks"), exampleBlock), http.StatusCreated).ID
 }
 
-func createFeedbackID(f *laundryFixture) uuid.UUID {
-	bookingID := createCheckedInBookingID(f)
-	f.tenant.Post("/bookings/"+bookingID.String()+"/checkout", api.CheckOutInput{Rating: 4}).RequireStatus(http.StatusOK)
+func createFeedbackID(laundry *testkit.Laundry) uuid.UUID {
+	bookingID := createCheckedInBookingID(laundry)
+	laundry.Anna.Post("/bookings/"+bookingID.String()+"/checkout", api.CheckOutInput{Rating: 4}).RequireStatus(http.StatusOK)
 	return bookingID
 }

@@ -38,7 +38,7 @@ type exampleRequest struct {
 // operationCase creates the records that an operation needs and returns a request on them.
 type operationCase struct {
 	audience audience
-	prepare  func(f *laundryFixture) exampleRequest
+	prepare  func(laundry *testkit.Laundry) exampleRequest
 }
 
 // contractOperation is an operation of openapi.yaml.
@@ -62,11 +62,10 @@ func listContractOperations(t *testing.T) []contractOperation {
 }
 
 // prepare adds a building to server, ten minutes before Monday's first slot, and builds the example request on it.
-func (o contractOperation) prepare(t *testing.T, server *testkit.Server) (*laundryFixture, exampleRequest) {
-	t.Helper()
+func (o contractOperation) prepare(server *testkit.Server) (*testkit.Laundry, exampleRequest) {
 	server.Clock.Set(testkit.ParseZurichTime(mondayMorning).Add(-10 * time.Minute))
-	f := addLaundryFixture(t, server)
-	return f, operationCases[o.OperationID].prepare(f)
+	laundry := server.CreateLaundry()
+	return laundry, operationCases[o.OperationID].prepare(laundry)
 }
 
 func (o contractOperation) getPath(id, query string) string {
@@ -81,11 +80,13 @@ func (o contractOperation) send(client *testkit.Client, request exampleRequest) 
 }
 
 // withRecord builds a case on the record that getID returns, with a fixed query and body.
-func withRecord(audience audience, getID func(*laundryFixture) uuid.UUID, query string, body any) operationCase {
-	return operationCase{audience, func(f *laundryFixture) exampleRequest { return exampleRequest{id: getID(f), query: query, body: body} }}
+func withRecord(audience audience, getID func(*testkit.Laundry) uuid.UUID, query string, body any) operationCase {
+	return operationCase{audience, func(laundry *testkit.Laundry) exampleRequest {
+		return exampleRequest{id: getID(laundry), query: query, body: body}
+	}}
 }
 
 // withBody builds a case without a path id, whose body depends on the building.
-func withBody(audience audience, getBody func(*laundryFixture) any) operationCase {
-	return operationCase{audience, func(f *laundryFixture) exampleRequest { return exampleRequest{body: getBody(f)} }}
+func withBody(audience audience, getBody func(*testkit.Laundry) any) operationCase {
+	return operationCase{audience, func(laundry *testkit.Laundry) exampleRequest { return exampleRequest{body: getBody(laundry)} }}
 }

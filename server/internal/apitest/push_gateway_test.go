@@ -14,80 +14,80 @@ import (
 	"oblo/internal/testkit/smtptest"
 )
 
-// newProductionGatewayFixture sends through the production gateway and mailer to a local SMTP server.
-func newProductionGatewayFixture(t *testing.T) (*laundryFixture, *smtptest.Server) {
+// newLaundryWithProductionGateway sends through the production gateway and mailer to a local SMTP server.
+func newLaundryWithProductionGateway(t *testing.T) (*testkit.Laundry, *smtptest.Server) {
 	t.Helper()
 	smtpServer := smtptest.Start(t)
-	return newLaundryFixture(t, func(dependencies *app.Dependencies) {
+	return testkit.NewServer(t, func(dependencies *app.Dependencies) {
 		dependencies.PushGateway = notification.NewGateway(dependencies.Pool, smtpServer.NewMailer())
-	}), smtpServer
+	}).CreateLaundry(), smtpServer
 }
 
 func TestProductionGatewayMailsTextAndHTMLInTheRecipientsLanguage(t *testing.T) {
 	t.Parallel()
-	f, smtpServer := newProductionGatewayFixture(t)
-	f.tenant.Patch("/me", api.UserPatch{Language: new(api.LanguageIt)}).RequireStatus(http.StatusOK)
-	f.StartDispatcher()
+	laundry, smtpServer := newLaundryWithProductionGateway(t)
+	laundry.Anna.Patch("/me", api.UserPatch{Language: new(api.LanguageIt)}).RequireStatus(http.StatusOK)
+	laundry.StartDispatcher()
 
-	f.enqueue(f.newSlotFreed(), 1)
+	laundry.Enqueue(laundry.Anna, newSlotFreed(laundry), 1)
 
-	message := smtpServer.WaitForMessage(f.tenant.Email, 0)
-	require.Equal(t, "Turno libero: martedì 2 febbraio, 10:00", message.Subject)
+	message := smtpServer.WaitForMessage(laundry.Anna.Email, 0)
+	require.Equal(t, "Turno libero: martedì 2 febbraio, 08:00", message.Subject)
 	for _, part := range []string{message.Text, message.HTML} {
-		require.Contains(t, part, "il turno che aspettava, 10:00–12:00, si è liberato")
+		require.Contains(t, part, "il turno che aspettava, 08:00–10:00, si è liberato")
 		require.Contains(t, part, "nello stabile Lindenweg 4")
 	}
 }
 
 func TestProductionGatewayPublishesToTheRecipientsSocket(t *testing.T) {
 	t.Parallel()
-	f, _ := newProductionGatewayFixture(t)
-	socket := testkit.OpenSocket(t, f.StartRealtime(), f.tenant.Token)
-	f.StartDispatcher()
+	laundry, _ := newLaundryWithProductionGateway(t)
+	socket := testkit.OpenSocket(t, laundry.StartRealtime(), laundry.Anna.Token)
+	laundry.StartDispatcher()
 
-	f.enqueue(f.newSlotFreed(), 1)
+	laundry.Enqueue(laundry.Anna, newSlotFreed(laundry), 1)
 
 	event := socket.ReadEvent()
 	require.Equal(t, api.RealtimeEventTypeNotificationCreated, event.Type)
-	require.Equal(t, "A slot is free: Tuesday, 2 February, 10:00", event.Notification.Title)
+	require.Equal(t, "A slot is free: Tuesday, 2 February, 08:00", event.Notification.Title)
 }
 
 func TestProductionGatewayRetriesTheMailWithoutRepeatingTheEvent(t *testing.T) {
 	t.Parallel()
-	f, smtpServer := newProductionGatewayFixture(t)
-	socket := testkit.OpenSocket(t, f.StartRealtime(), f.tenant.Token)
+	laundry, smtpServer := newLaundryWithProductionGateway(t)
+	socket := testkit.OpenSocket(t, laundry.StartRealtime(), laundry.Anna.Token)
 	smtpServer.SetBehavior(smtptest.RefuseTemporarily)
-	f.enqueue(f.newSlotFreed(), 1)
-	f.dispatchPushes(f.tenant.ID)
+	laundry.Enqueue(laundry.Anna, newSlotFreed(laundry), 1)
+	laundry.DispatchPushes(laundry.Anna)
 	require.Equal(t, api.RealtimeEventTypeNotificationCreated, socket.ReadEvent().Type)
 
 	smtpServer.SetBehavior(smtptest.Accept)
-	f.Clock.Advance(time.Minute)
-	f.dispatchPushes(f.tenant.ID)
+	laundry.Clock.Advance(time.Minute)
+	laundry.DispatchPushes(laundry.Anna)
 
-	require.Len(t, smtpServer.ListMessages(f.tenant.Email), 1)
-	require.Empty(t, f.ReadPendingEvents(socket, f.tenant))
+	require.Len(t, smtpServer.ListMessages(laundry.Anna.Email), 1)
+	require.Empty(t, laundry.ReadPendingEvents(socket, laundry.Anna))
 }
 
 func TestProductionGatewayDoesNotRetryARejectedAddress(t *testing.T) {
 	t.Parallel()
-	f, smtpServer := newProductionGatewayFixture(t)
+	laundry, smtpServer := newLaundryWithProductionGateway(t)
 	smtpServer.SetBehavior(smtptest.RefusePermanently)
-	f.enqueue(f.newSlotFreed(), 1)
+	laundry.Enqueue(laundry.Anna, newSlotFreed(laundry), 1)
 
-	f.dispatchPushes(f.tenant.ID)
+	laundry.DispatchPushes(laundry.Anna)
 
 	require.Equal(t, 1, smtpServer.CountRecipients())
-	require.Zero(t, f.CountRows("notifications"))
+	require.Zero(t, laundry.CountRows("notifications"))
 }
 
 func TestPushTokenIsOfferedToTheGatewayWithItsSession(t *testing.T) {
 	t.Parallel()
-	f := newLaundryFixture(t)
+	laundry := testkit.NewServer(t).CreateLaundry()
 
-	f.tenant.Put("/me/push-token", api.PushTokenInput{Token: "device-token", Platform: api.PushPlatformIos}).RequireStatus(http.StatusNoContent)
+	laundry.Anna.Put("/me/push-token", api.PushTokenInput{Token: "device-token", Platform: api.PushPlatformIos}).RequireStatus(http.StatusNoContent)
 
 	require.Equal(t,
-		[]notification.Device{{UserID: f.tenant.ID, SessionID: f.tenant.SessionID, Token: "device-token", Platform: api.PushPlatformIos}},
-		f.Push.ListDevices(f.tenant.ID))
+		[]notification.Device{{UserID: laundry.Anna.ID, SessionID: laundry.Anna.SessionID, Token: "device-token", Platform: api.PushPlatformIos}},
+		laundry.Push.ListDevices(laundry.Anna.ID))
 }

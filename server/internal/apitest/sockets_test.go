@@ -1,9 +1,7 @@
 package apitest
 
 import (
-	"context"
 	"errors"
-	"fmt"
 	"net/http"
 	"strings"
 	"testing"
@@ -21,25 +19,25 @@ import (
 
 func TestSocketOfANeighbourLearnsTheRoomAndWeekOfATakenSlot(t *testing.T) {
 	t.Parallel()
-	f := newLaundryFixture(t)
-	socket := testkit.OpenSocket(t, f.StartRealtime(), f.neighbour.Token)
+	laundry := testkit.NewServer(t).CreateLaundry()
+	socket := testkit.OpenSocket(t, laundry.StartRealtime(), laundry.Ben.Token)
 
-	f.bookSlot(f.tenant)
+	laundry.Book(laundry.Anna, tuesdayMorning)
 
 	require.Equal(t, api.RealtimeEvent{
-		Type: api.RealtimeEventTypeSlotTaken, BuildingID: &f.building.ID, RoomID: &f.room.ID, Week: new("2027-W05"),
+		Type: api.RealtimeEventTypeSlotTaken, BuildingID: &laundry.Building.ID, RoomID: &laundry.Room.ID, Week: new("2027-W05"),
 	}, socket.ReadEvent())
 }
 
 func TestSocketEventsReachOnlyThoseEntitled(t *testing.T) {
 	t.Parallel()
-	f := newLaundryFixture(t)
-	baseURL := f.StartRealtime()
-	stranger, formerMember := f.CreateBuilding().Manager, f.building.AddTenant("4C")
-	formerMember.Post(fmt.Sprintf("/buildings/%s/leave", f.building.ID), nil).RequireStatus(http.StatusNoContent)
+	laundry := testkit.NewServer(t).CreateLaundry()
+	baseURL := laundry.StartRealtime()
+	stranger, formerMember := laundry.CreateBuilding().Manager, laundry.Building.AddTenant("4C")
+	formerMember.Post(laundry.GetBuildingPath("/leave"), nil).RequireStatus(http.StatusNoContent)
 	expectedByUser := map[*testkit.User][]api.RealtimeEventType{
-		f.tenant:     {api.RealtimeEventTypeSlotTaken, api.RealtimeEventTypeBookingChanged},
-		f.neighbour:  {api.RealtimeEventTypeSlotTaken},
+		laundry.Anna: {api.RealtimeEventTypeSlotTaken, api.RealtimeEventTypeBookingChanged},
+		laundry.Ben:  {api.RealtimeEventTypeSlotTaken},
 		stranger:     nil,
 		formerMember: nil,
 	}
@@ -48,87 +46,87 @@ func TestSocketEventsReachOnlyThoseEntitled(t *testing.T) {
 		sockets[user] = testkit.OpenSocket(t, baseURL, user.Token)
 	}
 
-	f.bookSlot(f.tenant)
+	laundry.Book(laundry.Anna, tuesdayMorning)
 
 	for user, expected := range expectedByUser {
-		assert.ElementsMatch(t, expected, f.ReadPendingEvents(sockets[user], user))
+		assert.ElementsMatch(t, expected, laundry.ReadPendingEvents(sockets[user], user))
 	}
 }
 
 func TestSocketAnnouncesAFaultAndItsResolution(t *testing.T) {
 	t.Parallel()
-	f := newLaundryFixture(t)
-	socket := testkit.OpenSocket(t, f.StartRealtime(), f.neighbour.Token)
+	laundry := testkit.NewServer(t).CreateLaundry()
+	socket := testkit.OpenSocket(t, laundry.StartRealtime(), laundry.Ben.Token)
 
-	f.setFaultStatus(f.reportWasher(f.tenant, nil), api.FaultStatusResolved).RequireStatus(http.StatusOK)
+	laundry.SendFaultStatus(laundry.ReportWasher(laundry.Anna, nil), api.FaultStatusResolved).RequireStatus(http.StatusOK)
 
 	require.Equal(t,
 		[]api.RealtimeEventType{api.RealtimeEventTypeScheduleChanged, api.RealtimeEventTypeScheduleChanged},
-		f.ReadPendingEvents(socket, f.neighbour))
+		laundry.ReadPendingEvents(socket, laundry.Ben))
 }
 
 func TestSocketGetsNoEventFromARolledBackTransaction(t *testing.T) {
 	t.Parallel()
-	f := newLaundryFixture(t)
-	socket := testkit.OpenSocket(t, f.StartRealtime(), f.tenant.Token)
+	laundry := testkit.NewServer(t).CreateLaundry()
+	socket := testkit.OpenSocket(t, laundry.StartRealtime(), laundry.Anna.Token)
 
-	require.Error(t, f.runTransaction(func(_ context.Context, tx *transaction.Tx) error {
-		tx.Publish(realtime.NewScheduleChanged(f.building.ID, f.room.ID))
+	require.Error(t, laundry.RunTransaction(func(tx *transaction.Tx) error {
+		tx.Publish(realtime.NewScheduleChanged(laundry.Building.ID, laundry.Room.ID))
 		return errors.New("operation failed")
 	}))
 
-	require.Empty(t, f.ReadPendingEvents(socket, f.tenant))
+	require.Empty(t, laundry.ReadPendingEvents(socket, laundry.Anna))
 }
 
 func TestSocketOnAnotherInstanceClosesAtSignOut(t *testing.T) {
 	t.Parallel()
-	f := newLaundryFixture(t)
-	socket := testkit.OpenSocket(t, f.NewInstance().StartRealtime(), f.tenant.Token)
+	laundry := testkit.NewServer(t).CreateLaundry()
+	socket := testkit.OpenSocket(t, laundry.NewInstance().StartRealtime(), laundry.Anna.Token)
 
-	f.tenant.Post("/auth/sign-out", nil).RequireStatus(http.StatusNoContent)
+	laundry.Anna.Post("/auth/sign-out", nil).RequireStatus(http.StatusNoContent)
 
 	socket.RequireClosed()
 }
 
 func TestSocketOfAnotherSessionStaysOpenAtSignOut(t *testing.T) {
 	t.Parallel()
-	f := newLaundryFixture(t)
-	session, err := f.App.Auth.OpenSession(t.Context(), f.Queries, f.tenant.ID)
+	laundry := testkit.NewServer(t).CreateLaundry()
+	session, err := laundry.App.Auth.OpenSession(t.Context(), laundry.Queries, laundry.Anna.ID)
 	require.NoError(t, err)
-	socket := testkit.OpenSocket(t, f.StartRealtime(), session.Token)
+	socket := testkit.OpenSocket(t, laundry.StartRealtime(), session.Token)
 
-	f.tenant.Post("/auth/sign-out", nil).RequireStatus(http.StatusNoContent)
+	laundry.Anna.Post("/auth/sign-out", nil).RequireStatus(http.StatusNoContent)
 
-	require.Empty(t, f.ReadPendingEvents(socket, f.tenant))
+	require.Empty(t, laundry.ReadPendingEvents(socket, laundry.Anna))
 }
 
 func TestSocketClosesAtAccountDeletion(t *testing.T) {
 	t.Parallel()
-	f := newLaundryFixture(t)
-	socket := testkit.OpenSocket(t, f.StartRealtime(), f.tenant.Token)
+	laundry := testkit.NewServer(t).CreateLaundry()
+	socket := testkit.OpenSocket(t, laundry.StartRealtime(), laundry.Anna.Token)
 
-	f.tenant.Delete("/me").RequireStatus(http.StatusNoContent)
+	laundry.Anna.Delete("/me").RequireStatus(http.StatusNoContent)
 
 	socket.RequireClosed()
 }
 
 func TestSocketClosesWhenTheMemberIsRemoved(t *testing.T) {
 	t.Parallel()
-	f := newLaundryFixture(t)
-	socket := testkit.OpenSocket(t, f.StartRealtime(), f.tenant.Token)
+	laundry := testkit.NewServer(t).CreateLaundry()
+	socket := testkit.OpenSocket(t, laundry.StartRealtime(), laundry.Anna.Token)
 
-	f.manager.Delete("/memberships/" + f.tenant.MembershipID.String()).RequireStatus(http.StatusNoContent)
+	laundry.Manager.Delete("/memberships/" + laundry.Anna.MembershipID.String()).RequireStatus(http.StatusNoContent)
 
 	socket.RequireClosed()
 }
 
 func TestSocketClosesWhenItsUserJoinsABuilding(t *testing.T) {
 	t.Parallel()
-	f := newLaundryFixture(t)
-	newcomer := f.CreateUser()
-	socket := testkit.OpenSocket(t, f.StartRealtime(), newcomer.Token)
-	input := api.InvitationInput{Role: api.RoleTenant, MaxUses: 1, ExpiresAt: f.Clock.Now().Add(time.Hour)}
-	invitation := testkit.Decode[api.Invitation](f.manager.Post(fmt.Sprintf("/buildings/%s/invitations", f.building.ID), input), http.StatusCreated)
+	laundry := testkit.NewServer(t).CreateLaundry()
+	newcomer := laundry.CreateUser()
+	socket := testkit.OpenSocket(t, laundry.StartRealtime(), newcomer.Token)
+	input := api.InvitationInput{Role: api.RoleTenant, MaxUses: 1, ExpiresAt: laundry.Clock.Now().Add(time.Hour)}
+	invitation := testkit.Decode[api.Invitation](laundry.Manager.Post(laundry.GetBuildingPath("/invitations"), input), http.StatusCreated)
 
 	newcomer.Post("/invitations/redeem", api.RedemptionInput{Code: invitation.Code, ApartmentLabel: new("5D")}).RequireStatus(http.StatusOK)
 
@@ -137,18 +135,18 @@ func TestSocketClosesWhenItsUserJoinsABuilding(t *testing.T) {
 
 func TestSocketIgnoresATokenInTheURL(t *testing.T) {
 	t.Parallel()
-	f := newLaundryFixture(t)
+	laundry := testkit.NewServer(t).CreateLaundry()
 
-	f.Anonymous.Get("/ws?token="+f.tenant.Token).RequireError(http.StatusUnauthorized, api.ErrorCodeUnauthorized)
+	laundry.Anonymous.Get("/ws?token="+laundry.Anna.Token).RequireError(http.StatusUnauthorized, api.ErrorCodeUnauthorized)
 }
 
 func TestSocketOpensBehindAProxyThatRewritesTheHost(t *testing.T) {
 	t.Parallel()
-	f := newLaundryFixture(t)
-	baseURL := f.StartRealtime()
-	testkit.OpenSocket(t, baseURL, f.tenant.Token)
+	laundry := testkit.NewServer(t).CreateLaundry()
+	baseURL := laundry.StartRealtime()
+	testkit.OpenSocket(t, baseURL, laundry.Anna.Token)
 	// React Native sends the API's public address as the origin.
-	header := http.Header{"Authorization": {"Bearer " + f.tenant.Token}, "Origin": {"https://api.example.com"}}
+	header := http.Header{"Authorization": {"Bearer " + laundry.Anna.Token}, "Origin": {"https://api.example.com"}}
 
 	connection, response, err := websocket.DefaultDialer.Dial(strings.Replace(baseURL, "http", "ws", 1)+"/ws", header)
 
@@ -158,15 +156,15 @@ func TestSocketOpensBehindAProxyThatRewritesTheHost(t *testing.T) {
 
 func TestSocketIsRefusedWhileListenIsDown(t *testing.T) {
 	t.Parallel()
-	f := newLaundryFixture(t)
+	laundry := testkit.NewServer(t).CreateLaundry()
 
-	f.tenant.Get("/ws").RequireError(http.StatusServiceUnavailable, api.ErrorCodeServiceUnavailable)
+	laundry.Anna.Get("/ws").RequireError(http.StatusServiceUnavailable, api.ErrorCodeServiceUnavailable)
 }
 
 func TestSocketRouteRefusesAPlainRequest(t *testing.T) {
 	t.Parallel()
-	f := newLaundryFixture(t)
-	testkit.OpenSocket(t, f.StartRealtime(), f.tenant.Token)
+	laundry := testkit.NewServer(t).CreateLaundry()
+	testkit.OpenSocket(t, laundry.StartRealtime(), laundry.Anna.Token)
 
-	f.tenant.Get("/ws").RequireError(http.StatusBadRequest, api.ErrorCodeInvalidRequest)
+	laundry.Anna.Get("/ws").RequireError(http.StatusBadRequest, api.ErrorCodeInvalidRequest)
 }

@@ -1,7 +1,6 @@
 package notification_test
 
 import (
-	"log/slog"
 	"testing"
 	"time"
 
@@ -16,7 +15,7 @@ func TestEnqueueWakesTheDispatcherAfterTheCommitAndNotBefore(t *testing.T) {
 	server := testkit.NewServer(t)
 	service, user := server.App.Notification, server.CreateUser()
 
-	err := transaction.NewRunner(server.Pool, slog.New(slog.DiscardHandler)).Run(t.Context(), func(tx *transaction.Tx) error {
+	err := server.RunTransaction(func(tx *transaction.Tx) error {
 		require.NoError(t, service.Enqueue(t.Context(), tx, user.ID, notification.NewFaultReported(notification.Fault{})))
 		require.False(t, service.HasPendingWake())
 		return nil

@@ -57,7 +57,7 @@ func isWhite(content image.Image, point image.Point) bool {
 }
 
 func TestNormalizeAppliesEachEXIFOrientation(t *testing.T) {
-	file := phototest.EncodeJPEG(t, phototest.NewImage(64, 32))
+	file := phototest.NewJPEG(64, 32)
 	landscape, portrait := image.Pt(64, 32), image.Pt(32, 64)
 
 	for orientation, expected := range map[byte]struct{ size, whiteCorner image.Point }{
@@ -82,7 +82,7 @@ func TestNormalizeAppliesTheOrientationOfAPNG(t *testing.T) {
 }
 
 func TestNormalizeKeepsNoMetadata(t *testing.T) {
-	storedFile, _ := normalize(t, phototest.WithJPEGOrientation(phototest.EncodeJPEG(t, phototest.NewImage(64, 32)), 1))
+	storedFile, _ := normalize(t, phototest.WithJPEGOrientation(phototest.NewJPEG(64, 32), 1))
 
 	require.NotContains(t, string(storedFile), "Exif")
 	require.NotContains(t, string(storedFile), phototest.MetadataMarker)

@@ -65,7 +65,7 @@ func TestEveryPendingNotificationIsSentAfterAKill(t *testing.T) {
 	_ = killed.stop(os.Kill)
 	d.smtp.SetBehavior(smtptest.Accept)
 	// Instead of waiting for the killed process's leases to end.
-	d.executeSQL("UPDATE notifications SET claimed_until = claimed_until - interval '1 minute'")
+	d.ExecuteSQL("UPDATE notifications SET claimed_until = claimed_until - interval '1 minute'")
 	d.startProcess()
 
 	d.waitUntilOutboxIsEmpty()

@@ -65,7 +65,7 @@ func TestBookingsInterruptedByTerminatedBackendsNeverGet500(t *testing.T) {
 	server := d.startProcess()
 
 	responses := d.bookAllSlotsWithFault(server, func() {
-		d.executeSQL(`SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+		d.ExecuteSQL(`SELECT pg_terminate_backend(pid) FROM pg_stat_activity
 			WHERE datname = current_database() AND application_name = $1`, applicationName)
 	})
 

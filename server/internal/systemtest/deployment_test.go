@@ -5,8 +5,6 @@ import (
 	"testing"
 	"time"
 
-	"github.com/stretchr/testify/require"
-
 	"oblo/api"
 	"oblo/internal/db"
 	"oblo/internal/testkit"
@@ -71,12 +69,6 @@ func (d *deployment) reportFaults(target *process, reportCount int) {
 
 func (d *deployment) newFaultFields() map[string]string {
 	return map[string]string{"roomId": d.room.ID.String(), "category": "leak", "description": ""}
-}
-
-func (d *deployment) executeSQL(statement string, arguments ...any) {
-	d.t.Helper()
-	_, err := d.Pool.Exec(d.t.Context(), statement, arguments...)
-	require.NoError(d.t, err)
 }
 
 func (d *deployment) waitUntilOutboxIsEmpty() {

@@ -47,7 +47,7 @@ func TestTwoInstancesSendEachReminderOnce(t *testing.T) {
 		d.bookSlot(first, index).RequireStatus(http.StatusCreated)
 	}
 
-	d.executeSQL("UPDATE bookings SET remind_at = created_at")
+	d.ExecuteSQL("UPDATE bookings SET remind_at = created_at")
 	waitUntil(t, func() bool { return d.CountRows("bookings WHERE remind_at IS NOT NULL") == 0 })
 	d.waitUntilOutboxIsEmpty()
 

@@ -25,7 +25,7 @@ func (p *process) requireLog(expectedText string, secrets ...string) {
 // refuseWrites makes writes to table fail with an error whose detail quotes the whole row.
 func (d *deployment) refuseWrites(table string) {
 	d.t.Helper()
-	d.executeSQL("ALTER TABLE " + table + " ADD CONSTRAINT refuse_writes CHECK (false) NOT VALID")
+	d.ExecuteSQL("ALTER TABLE " + table + " ADD CONSTRAINT refuse_writes CHECK (false) NOT VALID")
 }
 
 func TestLogOfAnUnsentSignInMailHoldsNoAddress(t *testing.T) {

@@ -2,22 +2,24 @@ package testkit
 
 import (
 	"net/http"
+	"slices"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
 
 	"oblo/api"
 	"oblo/internal/db"
-	"oblo/internal/slot"
 )
 
-// Laundry is a server with one building, one room and three tenants in separate apartments.
+// Laundry is a server with one building, one room, one washer and three tenants in separate apartments.
 // Its methods take times as "YYYY-MM-DD HH:MM" in Zurich. Those named Send return the response;
 // the others require success.
 type Laundry struct {
 	*Server
 	Building *Building
 	Room     db.Room
+	Washer   db.Appliance
 	Manager  *User
 	Anna     *User
 	Ben      *User
@@ -28,10 +30,12 @@ type Laundry struct {
 func (s *Server) CreateLaundry(roomOptions ...func(*db.CreateRoomParams)) *Laundry {
 	s.t.Helper()
 	building := s.CreateBuilding()
+	room := building.AddRoom(roomOptions...)
 	return &Laundry{
 		Server:   s,
 		Building: building,
-		Room:     building.AddRoom(roomOptions...),
+		Room:     room,
+		Washer:   building.AddAppliance(room.ID, "Washer 1", api.ApplianceTypeWasher),
 		Manager:  building.Manager,
 		Anna:     building.AddTenant("1A"),
 		Ben:      building.AddTenant("2B"),
@@ -51,163 +55,40 @@ func (l *Laundry) RunJobsAt(localTime string) {
 	require.NoError(l.t, l.App.Jobs.RunOnce(l.t.Context()))
 }
 
-// CountPushes dispatches the due notifications and counts all that the user has received of one type.
-func (l *Laundry) CountPushes(user *User, notificationType api.NotificationType) int {
+// GetBuildingPath returns the building's URL path with suffix.
+func (l *Laundry) GetBuildingPath(suffix string) string {
+	return "/buildings/" + l.Building.ID.String() + suffix
+}
+
+// GetRoomPath returns the room's URL path with suffix.
+func (l *Laundry) GetRoomPath(suffix string) string {
+	return "/rooms/" + l.Room.ID.String() + suffix
+}
+
+// GetRoom returns the room as a tenant sees it.
+func (l *Laundry) GetRoom() api.Room {
 	l.t.Helper()
-	require.NoError(l.t, l.App.Notification.DispatchDue(l.t.Context()))
-	pushCount := 0
-	for _, push := range l.Push.ListPushes(user.ID) {
-		if push.Type == notificationType {
-			pushCount++
-		}
-	}
-	return pushCount
+	return Decode[api.Room](l.Anna.Get(l.GetRoomPath("")), http.StatusOK)
 }
 
 // UpdateRoom changes the room's settings as its manager.
 func (l *Laundry) UpdateRoom(patch api.RoomPatch) {
 	l.t.Helper()
-	l.Manager.Patch("/rooms/"+l.Room.ID.String(), patch).RequireStatus(http.StatusOK)
+	l.Manager.Patch(l.GetRoomPath(""), patch).RequireStatus(http.StatusOK)
 }
 
-// GetSchedule returns the user's view of the week that contains localTime.
-func (l *Laundry) GetSchedule(user *User, localTime string) api.Schedule {
+// CreateInvitation returns a code that is valid for 7 days.
+func (l *Laundry) CreateInvitation(role api.Role, maxUses int) api.Invitation {
 	l.t.Helper()
-	location, err := (&slot.LocationCache{}).Load(l.Building.Timezone)
-	require.NoError(l.t, err)
-	week := slot.GetWeek(ParseZurichTime(localTime), location)
-	return Decode[api.Schedule](user.Get("/rooms/"+l.Room.ID.String()+"/schedule?week="+week.String()), http.StatusOK)
+	input := api.InvitationInput{Role: role, MaxUses: maxUses, ExpiresAt: l.Clock.Now().Add(7 * 24 * time.Hour)}
+	return Decode[api.Invitation](l.Manager.Post(l.GetBuildingPath("/invitations"), input), http.StatusCreated)
 }
 
-// GetSlot returns the user's view of the slot that begins at start.
-func (l *Laundry) GetSlot(user *User, start string) api.Slot {
+// GetInvitation returns an invitation from the manager's list.
+func (l *Laundry) GetInvitation(invitationID uuid.UUID) api.Invitation {
 	l.t.Helper()
-	for _, candidate := range l.GetSchedule(user, start).Slots {
-		if candidate.Start.Equal(ParseZurichTime(start)) {
-			return candidate
-		}
-	}
-	require.FailNow(l.t, "no slot begins at "+start)
-	return api.Slot{}
-}
-
-// SendBooking requests the slot that begins at start.
-func (l *Laundry) SendBooking(user *User, start string) Response {
-	return user.Post("/bookings", api.SlotInput{RoomID: l.Room.ID, Start: ParseZurichTime(start)})
-}
-
-// Book books the slot that begins at start.
-func (l *Laundry) Book(user *User, start string) api.Booking {
-	l.t.Helper()
-	return Decode[api.Booking](l.SendBooking(user, start), http.StatusCreated)
-}
-
-// GetBooking returns one of the user's bookings.
-func (l *Laundry) GetBooking(user *User, bookingID uuid.UUID) api.Booking {
-	l.t.Helper()
-	return Decode[api.Booking](user.Get("/bookings/"+bookingID.String()), http.StatusOK)
-}
-
-// ListBookings returns the first page of the user's bookings.
-func (l *Laundry) ListBookings(user *User, scope api.BookingScope) []api.Booking {
-	l.t.Helper()
-	return Decode[api.BookingList](user.Get("/bookings?scope="+string(scope)), http.StatusOK).Items
-}
-
-// SendCancellation asks to cancel one of the user's bookings.
-func (l *Laundry) SendCancellation(user *User, bookingID uuid.UUID) Response {
-	return user.Delete("/bookings/" + bookingID.String())
-}
-
-// Cancel cancels one of the user's bookings.
-func (l *Laundry) Cancel(user *User, bookingID uuid.UUID) api.Booking {
-	l.t.Helper()
-	return Decode[api.Booking](l.SendCancellation(user, bookingID), http.StatusOK)
-}
-
-// SendManagerCancellation asks, as the manager, to cancel a booking.
-func (l *Laundry) SendManagerCancellation(bookingID uuid.UUID, reason string) Response {
-	return l.Manager.Post("/bookings/"+bookingID.String()+"/cancel", api.CancellationInput{Reason: reason})
-}
-
-// SendCheckIn asks to check in.
-func (l *Laundry) SendCheckIn(user *User, bookingID uuid.UUID) Response {
-	return user.Post("/bookings/"+bookingID.String()+"/checkin", nil)
-}
-
-// SendReclaim asks to take a no-show back.
-func (l *Laundry) SendReclaim(user *User, bookingID uuid.UUID) Response {
-	return user.Post("/bookings/"+bookingID.String()+"/reclaim", nil)
-}
-
-// SendCheckOut asks to check out with rating 4 and the comment "Lint filter was full".
-func (l *Laundry) SendCheckOut(user *User, bookingID uuid.UUID) Response {
-	input := api.CheckOutInput{Rating: 4, RoomClean: true, MachinesEmptied: true, Comment: new("Lint filter was full")}
-	return user.Post("/bookings/"+bookingID.String()+"/checkout", input)
-}
-
-// StartSession moves the clock to start and books that slot, which checks the user in.
-func (l *Laundry) StartSession(user *User, start string) api.Booking {
-	l.t.Helper()
-	l.SetTime(start)
-	return l.Book(user, start)
-}
-
-// SendWaitAlert requests an alert on the slot that begins at start.
-func (l *Laundry) SendWaitAlert(user *User, start string) Response {
-	return user.Post("/wait-alerts", api.SlotInput{RoomID: l.Room.ID, Start: ParseZurichTime(start)})
-}
-
-// CreateWaitAlert sets an alert on the slot that begins at start.
-func (l *Laundry) CreateWaitAlert(user *User, start string) api.WaitAlert {
-	l.t.Helper()
-	return Decode[api.WaitAlert](l.SendWaitAlert(user, start), http.StatusCreated)
-}
-
-// ListWaitAlerts returns the first page of the user's alerts.
-func (l *Laundry) ListWaitAlerts(user *User) []api.WaitAlert {
-	l.t.Helper()
-	return Decode[api.WaitAlertList](user.Get("/wait-alerts"), http.StatusOK).Items
-}
-
-// SendFixedRequest requests a fixed time.
-func (l *Laundry) SendFixedRequest(user *User, weekday int, startTime string, durationMin int) Response {
-	return user.Post("/fixed-requests", api.FixedRequestInput{RoomID: l.Room.ID, Weekday: weekday, StartTime: startTime, DurationMin: durationMin})
-}
-
-// RequestFixedTime returns a pending request.
-func (l *Laundry) RequestFixedTime(user *User, weekday int, startTime string, durationMin int) api.FixedRequest {
-	l.t.Helper()
-	return Decode[api.FixedRequest](l.SendFixedRequest(user, weekday, startTime, durationMin), http.StatusCreated)
-}
-
-// SendFixedAction sends "approve", "reject" or "end" for a request.
-func (l *Laundry) SendFixedAction(user *User, requestID uuid.UUID, action string) Response {
-	return user.Post("/fixed-requests/"+requestID.String()+"/"+action, nil)
-}
-
-// CreateFixedTime returns a request that the manager has approved.
-func (l *Laundry) CreateFixedTime(user *User, weekday int, startTime string, durationMin int) api.FixedRequest {
-	l.t.Helper()
-	request := l.RequestFixedTime(user, weekday, startTime, durationMin)
-	return Decode[api.FixedRequest](l.SendFixedAction(l.Manager, request.ID, "approve"), http.StatusOK)
-}
-
-// SendBlock asks, as the manager, to block an interval with the reason "Maintenance".
-func (l *Laundry) SendBlock(start, end string, cancelBookings bool) Response {
-	return l.Manager.Post("/rooms/"+l.Room.ID.String()+"/blocks", api.BlockInput{
-		Start: ParseZurichTime(start), End: ParseZurichTime(end), Reason: "Maintenance", CancelBookings: &cancelBookings,
-	})
-}
-
-// CreateBlock blocks an interval and cancels the bookings in it.
-func (l *Laundry) CreateBlock(start, end string) api.Block {
-	l.t.Helper()
-	return Decode[api.Block](l.SendBlock(start, end, true), http.StatusCreated)
-}
-
-// DeleteBlock removes a block as the manager.
-func (l *Laundry) DeleteBlock(blockID uuid.UUID) {
-	l.t.Helper()
-	l.Manager.Delete("/blocks/" + blockID.String()).RequireStatus(http.StatusNoContent)
+	invitations := Decode[api.InvitationList](l.Manager.Get(l.GetBuildingPath("/invitations")), http.StatusOK).Items
+	index := slices.IndexFunc(invitations, func(invitation api.Invitation) bool { return invitation.ID == invitationID })
+	require.NotEqual(l.t, -1, index, "invitation %s is not listed", invitationID)
+	return invitations[index]
 }

@@ -84,6 +84,13 @@ func (s *Server) NewInstance(options ...func(*app.Dependencies)) *Server {
 	return &instance
 }
 
+// ExecuteSQL runs statement on the test's database.
+func (s *Server) ExecuteSQL(statement string, arguments ...any) {
+	s.t.Helper()
+	_, err := s.Pool.Exec(s.t.Context(), statement, arguments...)
+	require.NoError(s.t, err)
+}
+
 // CountRows returns the number of rows that "SELECT count(*) FROM <source>" counts.
 func (s *Server) CountRows(source string, arguments ...any) int {
 	s.t.Helper()

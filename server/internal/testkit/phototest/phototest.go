@@ -31,11 +31,10 @@ func NewImage(width, height int) *image.Gray {
 	return content
 }
 
-// EncodeJPEG returns content as a JPEG file.
-func EncodeJPEG(t testing.TB, content image.Image) []byte {
-	t.Helper()
+// NewJPEG returns the image of NewImage as a baseline JPEG file.
+func NewJPEG(width, height int) []byte {
 	var file bytes.Buffer
-	require.NoError(t, jpeg.Encode(&file, content, nil))
+	_ = jpeg.Encode(&file, NewImage(width, height), nil) // Writing to a buffer cannot fail.
 	return file.Bytes()
 }
 
