@@ -34,6 +34,15 @@ SELECT claimed.id, claimed.type, claimed.user_id, claimed.room_id, claimed.booki
            AND CASE claimed.type
                WHEN 'reminder' THEN bookings.status = 'booked' AND users.reminder_on
                WHEN 'no_show' THEN bookings.status = 'no_show'
+               WHEN 'booking_cancelled' THEN bookings.status = 'cancelled'
+               WHEN 'fixed_time_requested' THEN fixed_requests.status = 'pending'
+               WHEN 'fixed_time_approved' THEN fixed_requests.status = 'approved'
+               WHEN 'fault_reported' THEN fault_reports.status <> 'resolved'
+               WHEN 'fixed_time_skipped' THEN NOT EXISTS (
+                   SELECT FROM bookings AS restored
+                   WHERE restored.membership_id = memberships.id AND restored.room_id = claimed.room_id
+                     AND restored.starts_at = claimed.start_at AND restored.status IN ('booked', 'checked_in')
+               )
                WHEN 'slot_freed' THEN rooms.archived_at IS NULL
                    AND NOT EXISTS (
                        SELECT FROM bookings AS holder
@@ -55,6 +64,8 @@ LEFT JOIN rooms ON rooms.id = claimed.room_id
 LEFT JOIN buildings ON buildings.id = rooms.building_id
 LEFT JOIN memberships ON memberships.user_id = claimed.user_id AND memberships.building_id = rooms.building_id
 LEFT JOIN bookings ON bookings.id = claimed.booking_id
+LEFT JOIN fixed_requests ON fixed_requests.id = (claimed.details #>> '{fixedTime,requestId}')::uuid
+LEFT JOIN fault_reports ON fault_reports.id = (claimed.details #>> '{fault,reportId}')::uuid
 ORDER BY claimed.sequence_number;
 
 -- name: DeleteNotification :exec

@@ -74,6 +74,7 @@ func TestManagerCanBookOnceTheyHaveAnApartment(t *testing.T) {
 func TestDepartureRemovesTheMemberFromTheList(t *testing.T) {
 	t.Parallel()
 	forEachDeparture(t, func(t *testing.T, laundry *testkit.Laundry, depart func()) {
+		t.Helper()
 		depart()
 
 		assert.Equal(t, []string{"", "2B", "3C"}, collectPagedField(laundry.Manager, laundry.GetBuildingPath("/members"), "apartmentLabel"))
@@ -83,6 +84,7 @@ func TestDepartureRemovesTheMemberFromTheList(t *testing.T) {
 func TestDepartureFreesUpcomingBookingsAndNotifiesWaiters(t *testing.T) {
 	t.Parallel()
 	forEachDeparture(t, func(t *testing.T, laundry *testkit.Laundry, depart func()) {
+		t.Helper()
 		laundry.Book(laundry.Anna, tuesdayMorning)
 		laundry.CreateWaitAlert(laundry.Ben, tuesdayMorning)
 
@@ -98,6 +100,7 @@ func TestDepartureFreesUpcomingBookingsAndNotifiesWaiters(t *testing.T) {
 func TestDepartureCompletesACheckedInBooking(t *testing.T) {
 	t.Parallel()
 	forEachDeparture(t, func(t *testing.T, laundry *testkit.Laundry, depart func()) {
+		t.Helper()
 		laundry.SetTime("2027-02-01 08:10")
 		booking := laundry.Book(laundry.Anna, mondayMorning)
 
@@ -110,6 +113,7 @@ func TestDepartureCompletesACheckedInBooking(t *testing.T) {
 func TestDepartureEndsFixedTimes(t *testing.T) {
 	t.Parallel()
 	forEachDeparture(t, func(t *testing.T, laundry *testkit.Laundry, depart func()) {
+		t.Helper()
 		laundry.CreateFixedTime(laundry.Anna, 5, "08:00", 120)
 
 		depart()
@@ -122,6 +126,7 @@ func TestDepartureEndsFixedTimes(t *testing.T) {
 func TestDepartureDropsWaitAlerts(t *testing.T) {
 	t.Parallel()
 	forEachDeparture(t, func(t *testing.T, laundry *testkit.Laundry, depart func()) {
+		t.Helper()
 		laundry.Book(laundry.Ben, tuesdayMorning)
 		laundry.CreateWaitAlert(laundry.Anna, tuesdayMorning)
 

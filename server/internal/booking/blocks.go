@@ -136,7 +136,7 @@ func (s *Service) ListBlocks(ctx context.Context, userID, buildingID uuid.UUID, 
 	rows, nextCursor := page.Trim(request, rows, func(row db.ListBuildingBlocksRow) (time.Time, uuid.UUID) {
 		return row.Block.StartsAt, row.Block.ID
 	})
-	items, err := mapRows(rows, s.toBlock)
+	items, err := page.MapWithError(rows, s.toBlock)
 	return api.BlockList{Items: items, NextCursor: nextCursor}, err
 }
 

@@ -36,7 +36,7 @@ func (s *Service) ListBookings(ctx context.Context, userID uuid.UUID, params api
 		return api.BookingList{}, fmt.Errorf("list %s bookings: %w", params.Scope, err)
 	}
 	rows, nextCursor := page.Trim(request, rows, func(row db.BookingDetail) (time.Time, uuid.UUID) { return row.StartsAt, row.ID })
-	items, err := mapRows(rows, func(row db.BookingDetail) (api.Booking, error) { return s.toCurrentBooking(ctx, row, now) })
+	items, err := page.MapWithError(rows, func(row db.BookingDetail) (api.Booking, error) { return s.toCurrentBooking(ctx, row, now) })
 	return api.BookingList{Items: items, NextCursor: nextCursor}, err
 }
 
@@ -91,7 +91,7 @@ func (s *Service) ListManagedBookings(ctx context.Context, userID, buildingID uu
 		return api.ManagedBookingList{}, fmt.Errorf("list bookings of building %s: %w", buildingID, err)
 	}
 	rows, nextCursor := page.Trim(request, rows, func(row db.ListManagedBookingsRow) (time.Time, uuid.UUID) { return row.StartsAt, row.ID })
-	items, err := mapRows(rows, s.toManagedBooking)
+	items, err := page.MapWithError(rows, s.toManagedBooking)
 	return api.ManagedBookingList{Items: items, NextCursor: nextCursor}, err
 }
 

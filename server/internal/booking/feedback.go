@@ -26,7 +26,7 @@ func (s *Service) ListBuildingFeedback(ctx context.Context, userID, buildingID u
 		return api.FeedbackList{}, fmt.Errorf("list feedback of building %s: %w", buildingID, err)
 	}
 	rows, nextCursor := page.Trim(request, rows, func(row db.FeedbackDetail) (time.Time, uuid.UUID) { return row.CreatedAt, row.ID })
-	items, err := mapRows(rows, s.toFeedback)
+	items, err := page.MapWithError(rows, s.toFeedback)
 	return api.FeedbackList{Items: items, NextCursor: nextCursor}, err
 }
 
@@ -36,7 +36,7 @@ func (s *Service) ListLatestFeedback(ctx context.Context, userID uuid.UUID) (api
 	if err != nil {
 		return api.FeedbackList{}, fmt.Errorf("list latest feedback: %w", err)
 	}
-	items, err := mapRows(rows, s.toFeedback)
+	items, err := page.MapWithError(rows, s.toFeedback)
 	return api.FeedbackList{Items: items}, err
 }
 

@@ -62,7 +62,7 @@ func (s *Service) getFixedRequest(ctx context.Context, requestID uuid.UUID) (api
 
 func (s *Service) toFixedRequestList(request page.Request[time.Time], rows []db.FixedRequestDetail) (api.FixedRequestList, error) {
 	rows, nextCursor := page.Trim(request, rows, func(row db.FixedRequestDetail) (time.Time, uuid.UUID) { return row.CreatedAt, row.ID })
-	items, err := mapRows(rows, s.toFixedRequest)
+	items, err := page.MapWithError(rows, s.toFixedRequest)
 	return api.FixedRequestList{Items: items, NextCursor: nextCursor}, err
 }
 

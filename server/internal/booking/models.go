@@ -29,18 +29,6 @@ func (s *Service) localizeRow(start, end time.Time, timezone string) (api.LocalI
 	return toLocalInterval(slot.Interval{Start: start, End: end}, location), nil
 }
 
-// mapRows converts rows to API items. The result is never nil, so that it encodes as [].
-func mapRows[Row, Item any](rows []Row, toItem func(Row) (Item, error)) ([]Item, error) {
-	items := make([]Item, len(rows))
-	for index, row := range rows {
-		var err error
-		if items[index], err = toItem(row); err != nil {
-			return nil, err
-		}
-	}
-	return items, nil
-}
-
 // toBooking returns the API model of a booking whose status is already the effective one.
 func toBooking(row db.BookingDetail, location *time.Location, isReclaimable bool) api.Booking {
 	interval := slot.Interval{Start: row.StartsAt, End: row.EndsAt}

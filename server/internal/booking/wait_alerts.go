@@ -103,7 +103,7 @@ func (s *Service) ListWaitAlerts(ctx context.Context, userID uuid.UUID, params a
 		return api.WaitAlertList{}, fmt.Errorf("list wait alerts: %w", err)
 	}
 	rows, nextCursor := page.Trim(request, rows, func(row db.ListWaitAlertsRow) (time.Time, uuid.UUID) { return row.StartsAt, row.ID })
-	items, err := mapRows(rows, s.toWaitAlert)
+	items, err := page.MapWithError(rows, s.toWaitAlert)
 	return api.WaitAlertList{Items: items, NextCursor: nextCursor}, err
 }
 

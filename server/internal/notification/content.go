@@ -19,7 +19,7 @@ type Content struct {
 	details   details
 }
 
-// details is the JSON column of an outbox row.
+// details is the JSON column of an outbox row. The ClaimNotifications query reads the ids in it.
 type details struct {
 	Reason      string     `json:"reason,omitempty"`
 	FixedTime   *FixedTime `json:"fixedTime,omitempty"`

@@ -20,7 +20,7 @@ import (
 // Username and Password are the only credentials that a server from StartEncrypted accepts.
 const (
 	Username = "oblo@example.com"
-	Password = "smtp-test-password"
+	Password = "smtp-test-password" //nolint:gosec // It opens only a server that a test starts.
 )
 
 // StartEncrypted returns a server that requires authentication, and the path of its self-signed
