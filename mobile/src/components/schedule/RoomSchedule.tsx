@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Booking, Membership, Schema, Slot } from '../../api/types';
@@ -45,15 +45,21 @@ export function RoomSchedule({ membership, room, linkedStart }: RoomScheduleProp
   const hasApartment = membership.apartmentLabel !== '';
   const closeSlot = () => setOpenedStart(null);
 
-  function openSlot(start: string): void {
-    selectDate(getLocalDate(start, membership.timezone));
-    setOpenedStart(start);
-  }
+  const openSlot = useCallback(
+    (start: string) => {
+      selectDate(getLocalDate(start, membership.timezone));
+      setOpenedStart(start);
+    },
+    [selectDate, membership.timezone],
+  );
 
-  function handleSlotPress({ bookingId, start }: Slot): void {
-    if (bookingId) navigation.navigate('Booking', { bookingId });
-    else openSlot(start);
-  }
+  const handleSlotPress = useCallback(
+    ({ bookingId, start }: Slot) => {
+      if (bookingId) navigation.navigate('Booking', { bookingId });
+      else openSlot(start);
+    },
+    [navigation, openSlot],
+  );
 
   function handleBooked(booking: Booking): void {
     closeSlot();

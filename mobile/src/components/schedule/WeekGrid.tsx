@@ -1,9 +1,11 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Schedule, Slot } from '../../api/types';
+import { useLanguage } from '../../context/languageStore';
 import { useTranslation } from '../../locales';
 import { describeSlot } from '../../schedule/labels';
-import { buildGridRows, getSlotKind } from '../../schedule/slots';
+import { buildGridRows, getSlotKind, type SlotKind } from '../../schedule/slots';
 import { spacing, useColors } from '../../theme';
 import { AppText, Skeleton, SkeletonBlock, Touchable } from '../ui';
 import {
@@ -21,11 +23,17 @@ const SKELETON_ROW_COUNT = 6;
 
 export type SlotListProps = { schedule: Schedule; now: number; onSlotPress: (slot: Slot) => void };
 
-function GridCell({ slot, now, onSlotPress }: Omit<SlotListProps, 'schedule'> & { slot: Slot | undefined }) {
+function ClosedCell() {
   const colors = useColors();
-  if (!slot) return <View style={[styles.cell, styles.closedCell, { borderColor: colors.outlineVariant }]} />;
+  return <View style={[styles.cell, styles.closedCell, { borderColor: colors.outlineVariant }]} />;
+}
 
-  const kind = getSlotKind(slot, now);
+type SlotCellProps = Pick<SlotListProps, 'onSlotPress'> & { slot: Slot; kind: SlotKind };
+
+/** A week has up to 168 cells. A refetch keeps the identity of unchanged slots, so only changed ones render. */
+const SlotCell = memo(function SlotCell({ slot, kind, onSlotPress }: SlotCellProps) {
+  // `describeSlot` reads the language without subscribing to it.
+  useLanguage();
   const tile = <SlotTile kind={kind} apartmentLabel={slot.apartmentLabel} style={styles.tile} />;
   if (kind === 'past') return <View style={styles.cell}>{tile}</View>;
   return (
@@ -38,7 +46,7 @@ function GridCell({ slot, now, onSlotPress }: Omit<SlotListProps, 'schedule'> & 
       {tile}
     </Touchable>
   );
-}
+});
 
 function TimeLabel({ time }: { time: string }) {
   return (
@@ -71,7 +79,8 @@ function Legend() {
   );
 }
 
-export function WeekGrid({ schedule, ...cellProps }: SlotListProps) {
+/** Renders again only when a prop changes, so `onSlotPress` must be stable. */
+export const WeekGrid = memo(function WeekGrid({ schedule, now, onSlotPress }: SlotListProps) {
   const { marginHorizontal } = useGridLayout();
   const rows = buildGridRows(schedule);
   return (
@@ -82,9 +91,14 @@ export function WeekGrid({ schedule, ...cellProps }: SlotListProps) {
             <TimeLabel time={startTime} />
             {rowIndex === rows.length - 1 && <TimeLabel time={endTime} />}
           </View>
-          {cells.map(({ date, slot }) => (
-            <View key={date} style={styles.column}>
-              <GridCell slot={slot} {...cellProps} />
+          {/* Keyed by weekday, so that paging updates the cells instead of mounting new ones. */}
+          {cells.map(({ slot }, dayIndex) => (
+            <View key={dayIndex} style={styles.column}>
+              {slot ? (
+                <SlotCell slot={slot} kind={getSlotKind(slot, now)} onSlotPress={onSlotPress} />
+              ) : (
+                <ClosedCell />
+              )}
             </View>
           ))}
         </View>
@@ -92,7 +106,7 @@ export function WeekGrid({ schedule, ...cellProps }: SlotListProps) {
       <Legend />
     </View>
   );
-}
+});
 
 export function WeekGridSkeleton() {
   const { marginHorizontal } = useGridLayout();
