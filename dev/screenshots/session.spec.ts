@@ -152,6 +152,7 @@ test('a no-show', async ({ scenario, clock, openApp, t }) => {
   await clock.setTime('2027-01-11 11:35');
   const page = await openApp(scenario.tenant);
   await expect(page.getByText(t('session.summary.reclaimable'))).toBeVisible();
+  await hideSystemNotifications(page);
   await captureScreen(page, 'session-summary-no-show');
   await openSummary(page, t, t('session.summary.reclaimable'));
   await captureScreen(page, 'session-no-show');

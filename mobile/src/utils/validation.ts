@@ -12,3 +12,10 @@ export function createTextValidator({ minLength = 0, maxLength }: TextLimits) {
     return true;
   };
 }
+
+const EMAIL_PATTERN = /^[^\s@]+@[^\s@]+\.[^\s@]+$/;
+
+/** Catches typing errors without a request; the server has the full rule. */
+export function validateEmail(text: string): string | true {
+  return EMAIL_PATTERN.test(text.trim()) || translate('errors.invalid_email');
+}

@@ -8,7 +8,7 @@ import { AppText, Icon, Touchable } from '../ui';
 
 type SwipeToCancelProps = {
   onCancel: () => void;
-  /** True from the start of a swipe until the row is back in place. */
+  /** True from the start of a swipe until the row has closed. */
   onSwipedChange: (isSwiped: boolean) => void;
   children: ReactNode;
 };

@@ -18,7 +18,7 @@ export function FaultReportRow({ report, currentRoomId, divider, onPress }: Faul
     report.roomId === currentRoomId ? formatDate(report.date, 'dayMonth') : formatFaultOrigin(report);
   return (
     <ListRow
-      icon={report.applianceType ? APPLIANCE_ICONS[report.applianceType] : 'floor-plan'}
+      icon={report.applianceType ? APPLIANCE_ICONS[report.applianceType] : 'door'}
       title={title}
       subtitle={subtitle}
       badges={[getFaultBadge(report.status)]}

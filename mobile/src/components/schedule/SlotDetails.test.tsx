@@ -100,6 +100,7 @@ describe('a free slot', () => {
 
     expect(screen.getByText(/^Only members with an apartment can book/)).toBeOnTheScreen();
     expect(queryButton('Book this slot')).toBeNull();
+    expect(queryButton('Open the list of members')).toBeOnTheScreen();
   });
 });
 
@@ -109,7 +110,7 @@ describe('the weekly limit', () => {
     buildBooking({ id: 'booking-2', start: toInstant('2027-01-13 11:00') }),
   ];
 
-  test('acceptance check 4: is explained with the bookings that use it, in place of the Book button', async () => {
+  test('acceptance check 4: is explained with the bookings that use it, instead of the Book button', async () => {
     await renderSchedule({ bookings });
 
     await pressControl(FREE_SLOT);

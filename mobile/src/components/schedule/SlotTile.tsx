@@ -24,7 +24,7 @@ export const SLOT_APPEARANCES: Record<SlotKind, Appearance> = {
 
 type SlotTileProps = {
   kind: SlotKind;
-  /** Takes the place of the icon on a taken slot. */
+  /** Replaces the icon on a taken slot. */
   apartmentLabel?: string;
   /** Defaults to the size that leads a list row. */
   style?: StyleProp<ViewStyle>;

@@ -1,14 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 
 import type { Session } from '../../hooks/useSession';
-import { type TranslationKey, useTranslation } from '../../locales';
+import { useTranslation, type TranslationKey } from '../../locales';
 import { spacing } from '../../theme';
 import { getLocalTime } from '../../utils/calendar';
-import { type IconName, ListRow } from '../ui';
+import { ListRow, type IconName } from '../ui';
 
 type HistoryEntry = { icon: IconName; label: TranslationKey; instant: string | undefined };
 
-/** Where and when a session took place, once it is over. */
+/** The building and the timestamps of a session that has ended. */
 export function SessionHistory({ session: { booking, phase, canReclaim } }: { session: Session }) {
   const t = useTranslation();
   const entries: HistoryEntry[] = [

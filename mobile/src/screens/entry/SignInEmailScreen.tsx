@@ -9,9 +9,7 @@ import { useSignInCodeRequest } from '../../hooks/useSignIn';
 import { useTranslation } from '../../locales';
 import type { RootScreenProps } from '../../navigation/routes';
 import { describeError } from '../../utils/describeError';
-
-/** Catches slips without a request; the server has the full rule. */
-const EMAIL_PATTERN = /^[^\s@]+@[^\s@]+\.[^\s@]+$/;
+import { validateEmail } from '../../utils/validation';
 
 export function SignInEmailScreen({ navigation }: RootScreenProps<'SignInEmail'>) {
   const t = useTranslation();
@@ -45,7 +43,7 @@ export function SignInEmailScreen({ navigation }: RootScreenProps<'SignInEmail'>
         control={control}
         name="email"
         limits={limits.Email}
-        validate={(text) => EMAIL_PATTERN.test(text.trim()) || t('errors.invalid_email')}
+        validate={validateEmail}
         label={t('entry.email.label')}
         placeholder={t('entry.email.placeholder')}
         autoFocus

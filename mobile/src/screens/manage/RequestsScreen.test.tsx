@@ -1,5 +1,4 @@
 import { screen } from '@testing-library/react-native';
-import { View } from 'react-native';
 
 import { fakeServer } from '../../../test/fakeServer';
 import { buildConflict } from '../../../test/manageFixtures';

@@ -15,12 +15,8 @@ type ManagedBookingRowProps = {
 export function ManagedBookingRow({ booking, showsRoom, divider, onPress }: ManagedBookingRowProps) {
   const t = useTranslation();
   const isCheckedIn = booking.status === 'checked_in';
-  const title = formatTimeRange(booking);
-  const subtitle = joinLabels(
-    formatApartment(booking.apartmentLabel),
-    booking.displayName,
-    showsRoom && booking.roomName,
-  );
+  const title = joinLabels(formatTimeRange(booking), showsRoom && booking.roomName);
+  const subtitle = joinLabels(formatApartment(booking.apartmentLabel), booking.displayName);
   const fixedLabel = booking.source === 'fixed' ? t('manage.bookings.fixed') : undefined;
   const badgeLabel = isCheckedIn ? t('manage.bookings.checkedIn') : fixedLabel;
   return (

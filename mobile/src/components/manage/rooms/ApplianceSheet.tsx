@@ -4,7 +4,8 @@ import { archiveAppliance, createAppliance, updateAppliance } from '../../../api
 import { limits } from '../../../api/limits';
 import type { Appliance, ApplianceType, Room, Schema } from '../../../api/types';
 import { useManageWrite } from '../../../hooks/useManageWrite';
-import { translate, useTranslation } from '../../../locales';
+import { useTranslation } from '../../../locales';
+import { proposeAppliance, proposeApplianceName } from '../../../utils/applianceForm';
 import { formatDuration } from '../../../utils/format';
 import {
   ChipGroup,
@@ -20,22 +21,7 @@ import {
 import { ConfirmedAction } from '../ConfirmedAction';
 
 const APPLIANCE_TYPES: ApplianceType[] = ['washer', 'dryer', 'other'];
-const DEFAULT_TIMER_MINUTES = 60;
 const TIMER_STEP_MINUTES = 5;
-
-/** Proposes 'Washer', then 'Washer 2'. An appliance of type `other` has no obvious name. */
-function proposeName(room: Room, type: ApplianceType): string {
-  if (type === 'other') return '';
-  const typeName = translate(`manage.appliances.types.${type}`);
-  const sameTypeCount = room.appliances.filter((appliance) => appliance.type === type).length;
-  return sameTypeCount === 0 ? typeName : `${typeName} ${sameTypeCount + 1}`;
-}
-
-function proposeAppliance(room: Room): Schema['ApplianceInput'] {
-  const hasOnlyWashers = room.appliances.length > 0 && room.appliances.every(({ type }) => type === 'washer');
-  const type = hasOnlyWashers ? 'dryer' : 'washer';
-  return { type, name: proposeName(room, type), defaultTimerMin: DEFAULT_TIMER_MINUTES };
-}
 
 type ApplianceFormProps = { room: Room; appliance?: Appliance; onClose: () => void };
 
@@ -56,7 +42,8 @@ function ApplianceForm({ room, appliance, onClose }: ApplianceFormProps) {
   );
 
   function changeType(type: ApplianceType): void {
-    if (getValues('name') === proposeName(room, typeField.value)) setValue('name', proposeName(room, type));
+    if (getValues('name') === proposeApplianceName(room, typeField.value))
+      setValue('name', proposeApplianceName(room, type));
     typeField.onChange(type);
   }
 
