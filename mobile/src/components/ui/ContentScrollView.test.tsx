@@ -45,7 +45,7 @@ test('the focused field scrolls into view when the keyboard opens', async () => 
 
 test('the focused field stays in view as it grows', async () => {
   setFieldLayout({ top: 600, height: 150 });
-  await fireEvent(getField('Note'), 'layout');
+  await fireEvent(getField('Note').parent!, 'layout');
 
   expect(scrollView.current!.scrollTo).toHaveBeenLastCalledWith({ y: 58 });
 });
