@@ -13,8 +13,7 @@ export type ListRowProps = ListRowContentProps &
     action?: ReactNode;
     /** Moves a wide `action` below at every text size. */
     stacksAction?: boolean;
-    /** Like `action`, for a `RoundButton`, which always stays at the end. */
-    iconAction?: ReactNode;
+
     /** The hairline above the row; every row of a run but the first has it. */
     divider?: boolean;
     onPress?: () => void;

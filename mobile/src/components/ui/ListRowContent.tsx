@@ -33,6 +33,8 @@ export type ListRowContentProps = {
   badges?: StatusBadgeProps[];
   /** An icon or switch at the end. */
   trailing?: ReactNode;
+  /** A `RoundButton` that `ListRow` sets at the end, outside its touch area. */
+  iconAction?: ReactNode;
   /** The row opens a screen or sheet. */
   chevron?: boolean;
 };
@@ -43,10 +45,10 @@ function RowIcon({ icon, avatarTone, titleColor }: ListRowContentProps & { icon:
 }
 
 /** Gives the title a size at which its longest word does not break in the middle. */
-function RowTitle({ title, titleColor, icon, leading, trailing }: ListRowContentProps) {
+function RowTitle({ title, titleColor, icon, leading, trailing, iconAction }: ListRowContentProps) {
   const { width } = useWindowDimensions();
   const isLargeText = useIsLargeText();
-  const sideCount = [icon ? !isLargeText : leading, trailing].filter(Boolean).length;
+  const sideCount = [icon ? !isLargeText : leading, trailing, iconAction].filter(Boolean).length;
   const fittingScale = (width - 2 * GUTTER - sideCount * SIDE_WIDTH) / estimateWordWidth(title, 'body');
   return (
     <AppText

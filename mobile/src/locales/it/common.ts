@@ -37,7 +37,7 @@ export const common = {
     not_working: 'Non funziona',
     leak: 'Perdita',
     door: 'Porta',
-    dirty: 'Sporco',
+    dirty: 'Sporcizia',
     other: 'Altro',
   },
   reportProblem: 'Segnala un problema',

@@ -41,7 +41,7 @@ export const problems = {
     not_working: 'non funziona',
     leak: 'perdita',
     door: 'porta',
-    dirty: 'sporco',
+    dirty: 'sporcizia',
     other: 'altro problema',
   },
   checkFields: 'Controlli i dati inseriti.',

@@ -94,7 +94,7 @@ export const session = {
       not_working: 'Segnalato: non funziona',
       leak: 'Segnalato: perdita',
       door: 'Segnalato: porta',
-      dirty: 'Segnalato: sporco',
+      dirty: 'Segnalato: sporcizia',
       other: 'Guasto segnalato',
     },
     roomFault: 'In questa lavanderia è stato segnalato un problema.',
