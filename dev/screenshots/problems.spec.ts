@@ -23,6 +23,7 @@ test('the report form', async ({ scenario, browser, openApp, t }) => {
   await getButton(page, t('problems.send')).click();
   await expect(page.getByText(t('problems.targetRequired'))).toBeVisible();
   await capture(page, 'problems-form-incomplete');
+  await expect(page.getByText(t('problems.checkFields'))).toBeHidden();
 
   await page.getByRole('radio', { name: 'Washer 1' }).click();
   await page.getByRole('radio', { name: t('common.faultCategories.not_working') }).click();

@@ -128,7 +128,7 @@ test('checking out', async ({ scenario, clock, openApp, t }) => {
   await openSummary(page, t);
   await hideSystemNotifications(page);
   await clock.setTime('2027-01-11 11:12');
-  await expect(page.getByText(t('session.dial.overtime'))).toBeVisible();
+  await expect(page.getByText(t('session.dial.overtime'), { exact: true })).toBeVisible();
   await captureScreen(page, 'session-overtime');
 
   await getStartButton(page, t, 'Dryer', 50).click();

@@ -4,7 +4,7 @@ import { useForm } from 'react-hook-form';
 import { hasErrorCode } from '../api/apiError';
 import { createFault } from '../api/faults';
 import type { Schema } from '../api/types';
-import { showToast } from '../components/ui';
+import { hideToast, showToast } from '../components/ui';
 import type { PickedPhoto } from '../device/adapters';
 import { translate } from '../locales';
 import { describeError } from '../utils/describeError';
@@ -43,6 +43,7 @@ export function useFaultReportForm(roomId: string) {
 
   function submitReport({ target, category, description, photo }: FaultReportValues): void {
     if (target === null || category === null) return;
+    hideToast();
     submit(
       addClientId({
         roomId,

@@ -35,7 +35,7 @@ export { StatusBadge, type StatusBadgeProps } from './StatusBadge';
 export { StepperRow } from './StepperRow';
 export { TextField } from './TextField';
 export { TextPanel } from './TextPanel';
-export { showToast } from './Toast';
+export { hideToast, showToast } from './Toast';
 export { Touchable } from './Touchable';
 export { useIsLargeText } from './useIsLargeText';
 export { WriteButton } from './WriteButton';
