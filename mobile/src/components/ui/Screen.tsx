@@ -52,10 +52,12 @@ type ScrollOptions = {
   contentStyle?: StyleProp<ViewStyle>;
 };
 
-function useScrollLayout({ onRefresh, contentStyle, footer }: ScrollOptions & Pick<FrameProps, 'footer'>) {
+type LayoutOptions = ScrollOptions & Pick<FrameProps, 'footer'> & { isFooterAlwaysPinned?: boolean };
+
+function useScrollLayout({ onRefresh, contentStyle, footer, isFooterAlwaysPinned }: LayoutOptions) {
   const colors = useColors();
   const bottomInset = useBottomInset();
-  const { pinnedFooter, scrollingFooter } = useFooter(footer, bottomInset);
+  const { pinnedFooter, scrollingFooter } = useFooter(footer, bottomInset, isFooterAlwaysPinned);
   const hasFooter = pinnedFooter !== undefined;
   const [isRefreshing, setRefreshing] = useState(false);
 
@@ -120,10 +122,12 @@ export function ListScreen<Item>(props: ListScreenProps<Item>) {
   const { query, renderItem, keyExtractor, emptyState, listHeader, listFooter, ...screenProps } = props;
   const { onRefresh = query.refetch, contentStyle, footer, ...frameProps } = screenProps;
   const colors = useColors();
-  const { scrollProps, hasFooter, pinnedFooter, scrollingFooter } = useScrollLayout({
+  const { scrollProps, hasFooter, pinnedFooter } = useScrollLayout({
     onRefresh,
     contentStyle,
     footer,
+    // A button at the end of a list that loads page by page would be out of reach.
+    isFooterAlwaysPinned: true,
   });
   return (
     <Frame {...frameProps}>
@@ -139,14 +143,11 @@ export function ListScreen<Item>(props: ListScreenProps<Item>) {
         ListHeaderComponent={listHeader}
         ListEmptyComponent={query.data ? emptyState : <QueryFallback query={query} />}
         ListFooterComponent={
-          <>
-            {query.isFetchingNextPage ? (
-              <ActivityIndicator color={colors.primary} style={styles.spinner} />
-            ) : (
-              listFooter
-            )}
-            {scrollingFooter}
-          </>
+          query.isFetchingNextPage ? (
+            <ActivityIndicator color={colors.primary} style={styles.spinner} />
+          ) : (
+            listFooter
+          )
         }
       />
       {pinnedFooter}

@@ -8,10 +8,10 @@ import { useIsLargeText } from './useIsLargeText';
  * Lays out the buttons of a screen or sheet. They are pinned under the scrolling content, except with
  * large text, where they could fill the window and so end that content instead.
  */
-export function useFooter(buttons: ReactNode, bottomInset = 0) {
-  const isLargeText = useIsLargeText();
+export function useFooter(buttons: ReactNode, bottomInset = 0, isAlwaysPinned = false) {
+  const endsContent = useIsLargeText() && !isAlwaysPinned;
   if (!buttons) return {};
-  return isLargeText
+  return endsContent
     ? { scrollingFooter: <View style={[styles.footer, styles.scrolling]}>{buttons}</View> }
     : {
         pinnedFooter: (
