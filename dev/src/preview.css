@@ -8,7 +8,7 @@ body:not(:has(.desktop)) :focus {
 }
 
 ::selection {
-  background: light-dark(#8fdad8, #13666b);
+  background: rgb(60 180 180 / 40%);
 }
 
 .desktop {
