@@ -24,7 +24,7 @@ type Slot struct {
 
 // ListRanges returns the slots of an open day. A remainder shorter than SlotMinutes is no slot.
 func (g Grid) ListRanges() []ClockRange {
-	var ranges []ClockRange
+	ranges := make([]ClockRange, 0, MinutesPerDay/g.SlotMinutes)
 	for startMin := g.OpenFromMin; startMin+g.SlotMinutes <= g.OpenToMin; startMin += g.SlotMinutes {
 		ranges = append(ranges, ClockRange{StartMin: startMin, EndMin: startMin + g.SlotMinutes})
 	}
