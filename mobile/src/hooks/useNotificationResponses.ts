@@ -1,6 +1,7 @@
 import { CommonActions } from '@react-navigation/native';
 import { useEffect, useSyncExternalStore } from 'react';
 
+import { hasUnsavedSheetInput } from '../components/ui/sheetStack';
 import { hideToast } from '../components/ui/Toast';
 import { useAdapters } from '../context/AdaptersContext';
 import type { NotificationResponse } from '../device/notificationAdapter';
@@ -17,6 +18,9 @@ async function handleResponse({ notificationId, action, target }: NotificationRe
     // Opening the app has just announced the finish of the run that this replaces.
     hideToast();
   }
+
+  // Opening another screen closes a sheet, and its typed input would go with it.
+  if (hasUnsavedSheetInput()) return;
 
   // The tabs are the bottom of the stack; any other target opens above what the user was doing.
   navigationRef.dispatch(CommonActions.navigate(target.name, target.params, { pop: target.name === 'Tabs' }));

@@ -17,28 +17,51 @@ async function tapScheduleNotification() {
   await waitForEffects();
 }
 
-beforeEach(async () => {
-  await renderApp();
-  await navigateTo('ReportProblem', { roomId: 'room-1' });
-  await fillField('Description', 'Error F11');
+describe('a screen with typed text', () => {
+  beforeEach(async () => {
+    await renderApp();
+    await navigateTo('ReportProblem', { roomId: 'room-1' });
+    await fillField('Description', 'Error F11');
+  });
+
+  test("iOS's swipe back asks before it discards typed text", async () => {
+    // The native stack sends this action once it has cancelled the swipe.
+    await act(() => navigationRef.dispatch(StackActions.pop()));
+
+    expect(screen.getByText(discard.title)).toBeOnTheScreen();
+  });
+
+  test('a tap on a notification asks before it discards typed text', async () => {
+    await tapScheduleNotification();
+
+    expect(screen.getByText(discard.title)).toBeOnTheScreen();
+  });
+
+  test("discarding continues to the notification's screen", async () => {
+    await tapScheduleNotification();
+    await pressControl(discard.confirm);
+
+    expect(navigationRef.getCurrentRoute()?.name).toBe('Schedule');
+  });
 });
 
-test("iOS's swipe back asks before it discards typed text", async () => {
-  // The native stack sends this action once it has cancelled the swipe.
-  await act(() => navigationRef.dispatch(StackActions.pop()));
+describe('a tap on a notification while a sheet is open', () => {
+  beforeEach(async () => {
+    await renderApp();
+    await navigateTo('Tabs', { screen: 'Help' });
+    await pressControl(/^Write to support/);
+  });
 
-  expect(screen.getByText(discard.title)).toBeOnTheScreen();
-});
+  test('keeps the typed text on screen', async () => {
+    await fillField('Your message', 'Can a guest book?');
+    await tapScheduleNotification();
 
-test('a tap on a notification asks before it discards typed text', async () => {
-  await tapScheduleNotification();
+    expect(screen.getByDisplayValue('Can a guest book?')).toBeOnTheScreen();
+  });
 
-  expect(screen.getByText(discard.title)).toBeOnTheScreen();
-});
+  test("opens the notification's screen when nothing was typed", async () => {
+    await tapScheduleNotification();
 
-test("discarding continues to the notification's screen", async () => {
-  await tapScheduleNotification();
-  await pressControl(discard.confirm);
-
-  expect(navigationRef.getCurrentRoute()?.name).toBe('Schedule');
+    expect(navigationRef.getCurrentRoute()?.name).toBe('Schedule');
+  });
 });

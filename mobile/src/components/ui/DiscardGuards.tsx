@@ -3,6 +3,7 @@ import { use, useImperativeHandle, useState } from 'react';
 
 import { useTranslation } from '../../locales';
 import { ConfirmSheet } from './ConfirmSheet';
+import { useReportUnsavedInput } from './sheetStack';
 import { DismissGuardContext } from './SheetSurface';
 
 type DiscardGuardProps = { hasUnsavedInput: boolean };
@@ -42,6 +43,7 @@ export function ScreenDiscardGuard({ hasUnsavedInput }: DiscardGuardProps) {
 /** Asks before the user dismisses the surrounding `Sheet` with typed input. */
 export function SheetDiscardGuard({ hasUnsavedInput }: DiscardGuardProps) {
   const [pendingExit, setPendingExit] = useState<PendingExit>(null);
+  useReportUnsavedInput(hasUnsavedInput);
   useImperativeHandle(
     use(DismissGuardContext),
     () => (leave: () => void) => (hasUnsavedInput ? setPendingExit({ leave }) : leave()),

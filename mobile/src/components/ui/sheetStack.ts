@@ -19,3 +19,18 @@ export function useIsTopSheet(isOpen: boolean): boolean {
   }, [isOpen, sheetId]);
   return useSheetStack(({ sheetIds }) => sheetIds[sheetIds.length - 1] === sheetId);
 }
+
+const useUnsavedSheetCount = create<number>(() => 0);
+
+export function hasUnsavedSheetInput(): boolean {
+  return useUnsavedSheetCount.getState() > 0;
+}
+
+/** Makes `hasUnsavedSheetInput` true while the calling sheet's `hasUnsavedInput` is. */
+export function useReportUnsavedInput(hasUnsavedInput: boolean): void {
+  useEffect(() => {
+    if (!hasUnsavedInput) return;
+    useUnsavedSheetCount.setState((count) => count + 1);
+    return () => useUnsavedSheetCount.setState((count) => count - 1);
+  }, [hasUnsavedInput]);
+}
