@@ -58,7 +58,7 @@ INSERT INTO faq_entries (language, sort_index, question, answer) VALUES
 ('de', 7, 'Warum soll ich auschecken?',
  'Mit dem Auschecken geben Sie den Rest Ihrer Waschzeit frei und teilen der Verwaltung mit, in welchem Zustand die Waschküche ist. Das geht bis 60 Minuten nach dem Ende. Danach wird die Reservation automatisch abgeschlossen.'),
 ('de', 8, 'Meine Wunschzeit ist belegt. Gibt es eine Warteliste?',
- 'Ja. Tippen Sie im Waschplan darauf und dann auf «Melden, wenn frei». Wird die Waschzeit frei, erfährt es die erste Person auf der Warteliste sofort, danach alle 5 Minuten die nächste. Freigehalten wird nichts: Die Waschzeit erhält, wer zuerst reserviert.'),
+ 'Ja. Tippen Sie im Waschplan darauf und dann auf «Benachrichtigen, wenn frei». Wird die Waschzeit frei, erfährt es die erste Person auf der Warteliste sofort, danach alle 5 Minuten die nächste. Freigehalten wird nichts: Die Waschzeit erhält, wer zuerst reserviert.'),
 ('de', 9, 'Wie erreichen mich Erinnerungen und Benachrichtigungen?',
  'Per E-Mail und in der App, solange sie geöffnet ist. Unter Einstellungen schalten Sie Erinnerungen aus oder ändern die Vorlaufzeit. Soll Ihr Telefon vor einer Waschzeit klingeln, stellen Sie bei der Reservation einen Wecker.'),
 ('de', 10, 'Kann ich jede Woche zur gleichen Zeit waschen?',
