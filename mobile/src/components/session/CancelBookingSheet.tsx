@@ -6,7 +6,7 @@ import { useTranslation } from '../../locales';
 import { formatSlot } from '../../timers/sessionFormat';
 import { ConfirmSheet, ListRow } from '../ui';
 
-function BookingRow({ booking }: { booking: Booking }) {
+function BookedSlotRow({ booking }: { booking: Booking }) {
   const currentMinute = useServerClockSelector(floorToMinute);
   return (
     <ListRow
@@ -32,7 +32,7 @@ export function CancelBookingSheet({ booking, onClose }: { booking: Booking | nu
       write={write}
       onConfirm={() => booking && write.submit(booking.id)}
     >
-      {booking && <BookingRow booking={booking} />}
+      {booking && <BookedSlotRow booking={booking} />}
     </ConfirmSheet>
   );
 }

@@ -52,7 +52,7 @@ export function Chip({
   );
 }
 
-export type ChipOption<Value> = Pick<ChipProps, 'label' | 'accessibilityLabel' | 'disabled'> & {
+type ChipOption<Value> = Pick<ChipProps, 'label' | 'accessibilityLabel' | 'disabled'> & {
   value: Value;
 };
 

@@ -2,7 +2,7 @@ export { AppText } from './AppText';
 export { Button } from './Button';
 export { ChipField } from './ChipField';
 export { ChipGrid } from './ChipGrid';
-export { Chip, ChipGroup, type ChipOption } from './Chips';
+export { Chip, ChipGroup } from './Chips';
 export { CheckboxRow, RadioRow, SwitchRow } from './ChoiceRows';
 export { ConfirmSheet } from './ConfirmSheet';
 export { CountdownDial } from './CountdownDial';

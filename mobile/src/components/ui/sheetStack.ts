@@ -20,17 +20,19 @@ export function useIsTopSheet(isOpen: boolean): boolean {
   return useSheetStack(({ sheetIds }) => sheetIds[sheetIds.length - 1] === sheetId);
 }
 
-const useUnsavedSheetCount = create<number>(() => 0);
+let unsavedSheetCount = 0;
 
 export function hasUnsavedSheetInput(): boolean {
-  return useUnsavedSheetCount.getState() > 0;
+  return unsavedSheetCount > 0;
 }
 
 /** Makes `hasUnsavedSheetInput` true while the calling sheet's `hasUnsavedInput` is. */
 export function useReportUnsavedInput(hasUnsavedInput: boolean): void {
   useEffect(() => {
     if (!hasUnsavedInput) return;
-    useUnsavedSheetCount.setState((count) => count + 1);
-    return () => useUnsavedSheetCount.setState((count) => count - 1);
+    unsavedSheetCount += 1;
+    return () => {
+      unsavedSheetCount -= 1;
+    };
   }, [hasUnsavedInput]);
 }
